@@ -1,0 +1,34 @@
+/**
+ * A series is `{stepMs, pages: [{startMs, values}]}`. Pages are in time order and may be absent;
+ * `values[i]` is the reading at `startMs + i × stepMs`, or null. A `values` array never changes.
+ */
+
+const resultsByValues = new WeakMap();
+
+/**
+ * Runs `compute(values, start, end)` on each page's part of the range. Results for whole pages are
+ * remembered under `memoKey`, so a redraw only works through the two ends of the range.
+ */
+export function mapPages({ stepMs, pages }, { fromMs, toMs }, memoKey, compute) {
+  const parts = [];
+  for (const { startMs, values } of pages) {
+    const start = Math.max(0, Math.ceil((fromMs - startMs) / stepMs));
+    const end = Math.min(values.length, Math.floor((toMs - startMs) / stepMs) + 1);
+    if (start >= end) continue;
+    if (end - start < values.length) {
+      parts.push({ startMs, start, result: compute(values, start, end) });
+      continue;
+    }
+    if (!resultsByValues.has(values)) resultsByValues.set(values, {});
+    const results = resultsByValues.get(values);
+    results[memoKey] ??= compute(values, start, end);
+    parts.push({ startMs, start, result: results[memoKey] });
+  }
+  return parts;
+}
+
+/** Every reading in the range as `{timeMs, value}`. For short series only. */
+export const pointsIn = ({ stepMs, pages }, { fromMs, toMs }) =>
+  pages
+    .flatMap(({ startMs, values }) => values.map((value, i) => ({ timeMs: startMs + i * stepMs, value })))
+    .filter(({ timeMs, value }) => value !== null && timeMs >= fromMs && timeMs <= toMs);

@@ -1,0 +1,22 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HALF_HOUR_MS = 30 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** How far the phone's clock may run slow and still get the newest data. */
+export const CLOCK_SLACK_MS = 15 * MINUTE_MS;
+
+export const floorTo = (value, step) => Math.floor(value / step) * step;
+export const ceilTo = (value, step) => Math.ceil(value / step) * step;
+
+/** False once the period is over, and also when the clock has been set back past `sinceMs`. */
+export const isWithin = (periodMs, sinceMs, nowMs) =>
+  sinceMs !== null && nowMs >= sinceMs && nowMs - sinceMs < periodMs;
+
+/** Every multiple of `stepMs` in the range, both ends included. */
+export function stepsIn({ fromMs, toMs }, stepMs) {
+  const times = [];
+  for (let timeMs = ceilTo(fromMs, stepMs); timeMs <= toMs; timeMs += stepMs) times.push(timeMs);
+  return times;
+}
