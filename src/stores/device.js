@@ -1,0 +1,28 @@
+import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { v4 as newId } from 'uuid';
+import { openServices } from './services';
+
+/** Sample data has a database of its own, so that it can never be shown as live. */
+export async function openDeviceServices({ createFeed, isSample = false }) {
+  const storage = createAsyncStorage(isSample ? 'grid-trace-sample' : 'grid-trace');
+  return { ...(await openServices({ storage, createFeed, newId })), isSample };
+}
+
+/** Tells the services when the app or its connection comes and goes. Returns the function that stops it. */
+export function watchDevice({ setForeground, setConnected, toast }) {
+  // Left to itself, NetInfo polls a Google address.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => setConnected(isConnected !== false));
+  const onAppState = state => setForeground(state !== 'background');
+  const appState = AppState.addEventListener('change', onAppState);
+  onAppState(AppState.currentState);
+  return () => {
+    stopNetInfo();
+    appState.remove();
+    setForeground(false);
+    toast.dismiss();
+  };
+}
