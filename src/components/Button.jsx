@@ -1,0 +1,49 @@
+import { ActivityIndicator } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { SPACE, themedStyles, useColors } from './theme';
+import { Touchable } from './Touchable';
+
+export function Button({ label, icon, primary = false, busy = false, style, ...props }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const tone = primary ? 'panel' : 'pen';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      filled={primary}
+      style={[styles.button, primary && styles.primary, style]}
+      {...props}
+    >
+      {busy ? <ActivityIndicator color={colors[tone]} /> : icon && <Icon name={icon} tone={tone} />}
+      <Text variant="strong" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function IconButton({ label, icon, ...props }) {
+  return (
+    <Touchable aria-label={label} style={useStyles().icon} {...props}>
+      <Icon name={icon} size={24} tone="pen" />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+    borderWidth: 1,
+    borderColor: colors.pen,
+  },
+  primary: { backgroundColor: colors.pen },
+  label: { flexShrink: 1, textAlign: 'center' },
+  icon: { alignItems: 'center' },
+}));

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { sharePct, SOURCES } from '../utils/mix';
+import { formatQuantity, MEGAWATTS, PERCENT } from '../utils/units';
+import { Row, Swatch, TableRow } from './layout';
+import { Text, useTypeStyle } from './Text';
+import { useColors } from './theme';
+
+export function MixLine({ name, color, outputMW, percent, variant = 'body' }) {
+  const percentWidth = useTypeStyle(variant).fontSize * 3.8;
+  return (
+    <TableRow>
+      <Row>
+        {color && <Swatch color={color} />}
+        <Text variant={variant}>{name}</Text>
+      </Row>
+      <Row style={styles.numbers}>
+        {outputMW !== undefined && <Text variant={variant}>{formatQuantity(outputMW, MEGAWATTS)}</Text>}
+        <View style={[styles.percent, { minWidth: percentWidth }]}>
+          <Text variant={variant}>{formatQuantity(percent, PERCENT)}</Text>
+        </View>
+      </Row>
+    </TableRow>
+  );
+}
+
+export function MixTable({ mix }) {
+  const colors = useColors();
+  return SOURCES.map(({ id, name }) => (
+    <MixLine key={id} name={name} color={colors.sources[id]} outputMW={mix[id]} percent={sharePct(mix, id)} />
+  ));
+}
+
+const styles = StyleSheet.create({ numbers: { marginLeft: 'auto' }, percent: { alignItems: 'flex-end' } });

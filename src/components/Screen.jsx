@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { SPACE, themedStyles, useColors } from './theme';
+
+const MAX_CONTENT_PX = 640;
+
+/** The header, over whatever scrolls. */
+export function Frame({ title, onBack, action, children }) {
+  const styles = useScreenStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View style={styles.header}>
+        {onBack && <IconButton label="Back" icon="arrow-left" onPress={onBack} />}
+        <Text variant="title" role="heading" style={[styles.title, !onBack && styles.inset]}>
+          {title}
+        </Text>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A scrolling page. With `onBack` it covers the tab bar, so it keeps clear of the home bar itself. */
+export function Screen({ onRefresh, children, ...frame }) {
+  const styles = useScreenStyles();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const [pulled, setPulled] = useState(false);
+
+  async function onPull() {
+    setPulled(true);
+    await onRefresh();
+    setPulled(false);
+  }
+
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        testID="page"
+        contentContainerStyle={[styles.content, frame.onBack && { paddingBottom: SPACE.xl + bottom }]}
+        refreshControl={
+          onRefresh && <RefreshControl refreshing={pulled} onRefresh={onPull} tintColor={colors.pen} />
+        }
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+export const useScreenStyles = themedStyles(colors => ({
+  frame: { flex: 1, backgroundColor: colors.paper },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingHorizontal: SPACE.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  title: { flex: 1 },
+  inset: { paddingLeft: SPACE.s },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_PX,
+    alignSelf: 'center',
+    padding: SPACE.m,
+    paddingBottom: SPACE.xl,
+    gap: SPACE.s,
+  },
+}));

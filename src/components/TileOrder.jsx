@@ -1,0 +1,73 @@
+import { Switch, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { SPACE, themedStyles, TOUCH_PX, useColors } from './theme';
+
+const MOVES = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
+
+/** `tiles` are `{tileId, title, visible}`. Dragging a handle, or its screen-reader action, calls `onMove(tileId, position)`. */
+export function TileOrder({ tiles, onMove, onShow }) {
+  const styles = useStyles();
+  const colors = useColors();
+
+  const renderItem = ({ item: { tileId, title, visible }, index }) => (
+    <View style={styles.row}>
+      <Sortable.Handle>
+        <View
+          accessible
+          testID={`drag-${tileId}`}
+          aria-label={`Reorder ${title}, ${index + 1} of ${tiles.length}`}
+          accessibilityActions={MOVES}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onMove(tileId, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
+          }
+          style={styles.handle}
+        >
+          <Icon name="drag-horizontal-variant" size={24} tone="muted" />
+        </View>
+      </Sortable.Handle>
+      <Text tone={visible ? 'ink' : 'muted'} style={styles.title}>
+        {title}
+      </Text>
+      <Switch
+        aria-label={`Show ${title}`}
+        value={visible}
+        trackColor={{ false: colors.muted, true: colors.pen }}
+        thumbColor={colors.thumb}
+        activeThumbColor={colors.thumb}
+        onValueChange={shown => onShow(tileId, shown)}
+      />
+    </View>
+  );
+
+  return (
+    <Sortable.Grid
+      customHandle
+      columns={1}
+      activeItemScale={1}
+      dragActivationDelay={0}
+      overDrag="vertical"
+      data={tiles}
+      keyExtractor={tile => tile.tileId}
+      renderItem={renderItem}
+      onDragEnd={({ key, toIndex }) => onMove(key, toIndex)}
+    />
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.grid,
+    backgroundColor: colors.panel,
+  },
+  handle: { width: TOUCH_PX, height: TOUCH_PX + SPACE.xs, alignItems: 'center', justifyContent: 'center' },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { Text } from './Text';
+import { SPACE, themedStyles, TOUCH_PX } from './theme';
+import { Touchable } from './Touchable';
+
+export function Toast({ message, action, bottomPx }) {
+  const styles = useStyles();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View style={[styles.toast, { bottom: bottomPx + SPACE.s }, !action && styles.passive]}>
+      <Text variant="small" tone="panel" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable filled style={styles.action} onPress={action.onPress}>
+          <Text variant="strong" tone="panel">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  toast: {
+    position: 'absolute',
+    left: SPACE.m,
+    right: SPACE.m,
+    minHeight: TOUCH_PX,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.ink,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, padding: SPACE.m },
+  action: { paddingHorizontal: SPACE.l },
+}));

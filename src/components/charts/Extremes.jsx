@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { columnCentreMs, columnIndexAt } from '../../utils/chart/columns';
+import { clamp } from '../../utils/chart/scale';
+import { useColors } from '../theme';
+import { AxisLabel } from './Plot';
+
+const RING_PX = 9;
+
+export const columnX = (plot, columns, index) =>
+  clamp(plot.x.at(columnCentreMs(columns, index)), plot.left, plot.right);
+
+export function Ring({ xPx, yPx }) {
+  const { ink } = useColors();
+  return (
+    <View style={[styles.ring, { left: xPx - RING_PX / 2, top: yPx - RING_PX / 2, borderColor: ink }]} />
+  );
+}
+
+/** Rings the highest and lowest readings. Their labels go above and below, where the trace cannot be. */
+export function Extremes({ plot, columns, summary, describe }) {
+  const marks = summary.min.timeMs === summary.max.timeMs ? ['max'] : ['max', 'min'];
+  return marks.map(which => {
+    const extreme = summary[which];
+    const label = describe(extreme);
+    const xPx = columnX(plot, columns, columnIndexAt(columns, extreme.timeMs));
+    const yPx = plot.y.at(extreme.value);
+    const widthPx = label.length * plot.characterPx + 4;
+    return (
+      <View key={which} testID={`mark-${which}`} style={styles.layer}>
+        <Ring xPx={xPx} yPx={yPx} />
+        <AxisLabel
+          tone="ink"
+          leftPx={Math.min(Math.max(xPx - widthPx / 2, plot.left + 2), plot.right - widthPx - 2)}
+          topPx={which === 'max' ? yPx - RING_PX / 2 - plot.linePx - 2 : yPx + RING_PX / 2 + 2}
+          widthPx={widthPx}
+        >
+          {label}
+        </AxisLabel>
+      </View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  ring: {
+    position: 'absolute',
+    width: RING_PX,
+    height: RING_PX,
+    borderRadius: RING_PX,
+    borderWidth: 1.5,
+    pointerEvents: 'none',
+  },
+});

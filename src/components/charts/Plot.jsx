@@ -1,0 +1,140 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Line, Rect } from 'react-native-svg';
+import { linearScale } from '../../utils/chart/scale';
+import { timeTicks } from '../../utils/chart/timeTicks';
+import { placeValueTicks } from '../../utils/chart/valueAxis';
+import { Text, useTypeStyle } from '../Text';
+import { SPACE, useColors } from '../theme';
+
+const TIME_LABEL_CHARACTERS = 6;
+const PANEL_INSETS_PX = 4 * SPACE.m + 2;
+
+/** The width to draw at, first guessed from the window so that the first frame has a chart. */
+export function useChartWidth() {
+  const windowPx = useWindowDimensions().width;
+  const [measuredPx, setMeasuredPx] = useState(0);
+  const onLayout = ({ nativeEvent }) => {
+    // A screen that is covered can report no width.
+    if (nativeEvent.layout.width > 0) setMeasuredPx(Math.floor(nativeEvent.layout.width));
+  };
+  return [measuredPx || windowPx - PANEL_INSETS_PX, onLayout];
+}
+
+/** Axis labels are monospaced, so their size is known without measuring. */
+export function useAxisMetrics() {
+  const { fontSize, lineHeight } = useTypeStyle('axis');
+  return { characterPx: fontSize * 0.61, linePx: lineHeight };
+}
+
+/**
+ * Lays out a chart: value labels on the left, time labels below, and `padPx` kept free above and below the domain.
+ * Returns the plot area's edges and its scales.
+ */
+export function usePlot({ range, axis, widthPx, heightPx, padPx }) {
+  const { characterPx, linePx } = useAxisMetrics();
+  return useMemo(() => {
+    const left =
+      Math.ceil(characterPx * axis.ticks.reduce((most, tick) => Math.max(most, tick.label.length), 0)) + 6;
+    const right = widthPx - 1;
+    const x = linearScale([range.fromMs, range.toMs], [left, right]);
+    const y = linearScale(axis.domain, [heightPx - padPx, padPx]);
+    const timeLabelPx = TIME_LABEL_CHARACTERS * characterPx;
+    return {
+      widthPx,
+      left,
+      right,
+      bottom: heightPx,
+      x,
+      y,
+      linePx,
+      characterPx,
+      timeLabelPx,
+      valueTicks: placeValueTicks(axis.ticks, y, linePx),
+      timeTicks: timeTicks(range, right - left, timeLabelPx + SPACE.s),
+    };
+  }, [range, axis, widthPx, heightPx, padPx, characterPx, linePx]);
+}
+
+export function AxisLabel({ leftPx, topPx, widthPx, align = 'center', tone = 'muted', children }) {
+  return (
+    <Text
+      variant="axis"
+      tone={tone}
+      style={[styles.label, { left: leftPx, top: topPx, width: widthPx, textAlign: align }]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+/** Graph paper with its labels. `backdrop` is drawn under the grid and `children` over it, in the same SVG. */
+export function Plot({ plot, backdrop, children }) {
+  const colors = useColors();
+  const { widthPx, left, right, bottom, x, y, linePx, timeLabelPx } = plot;
+  return (
+    <View style={{ height: bottom + linePx + SPACE.xs }}>
+      <Svg width={widthPx} height={bottom + 1} style={styles.svg}>
+        {backdrop}
+        {plot.timeTicks.map(({ timeMs }) => (
+          <Line
+            key={timeMs}
+            x1={x.at(timeMs)}
+            x2={x.at(timeMs)}
+            y1={0}
+            y2={bottom}
+            stroke={colors.rule}
+            strokeOpacity={0.5}
+          />
+        ))}
+        {plot.valueTicks.map(({ value }) => (
+          <Line
+            key={value}
+            x1={left}
+            x2={right}
+            y1={y.at(value)}
+            y2={y.at(value)}
+            stroke={colors.rule}
+            strokeOpacity={0.5}
+          />
+        ))}
+        <Rect x={left} y={0.5} width={right - left} height={bottom} fill="none" stroke={colors.rule} />
+        {children}
+      </Svg>
+      {plot.valueTicks.map(({ value, label, labelY, reference }) => (
+        <AxisLabel
+          key={value}
+          leftPx={0}
+          topPx={labelY - linePx / 2}
+          widthPx={left - 4}
+          align="right"
+          tone={reference ? 'ink' : 'muted'}
+        >
+          {label}
+        </AxisLabel>
+      ))}
+      {plot.timeTicks
+        .filter(({ timeMs }) => x.at(timeMs) + timeLabelPx / 2 <= widthPx + SPACE.s)
+        .map(({ timeMs, label }) => (
+          <AxisLabel
+            key={timeMs}
+            leftPx={x.at(timeMs) - timeLabelPx / 2 - 1}
+            topPx={bottom + SPACE.xs}
+            widthPx={timeLabelPx + 2}
+          >
+            {label}
+          </AxisLabel>
+        ))}
+    </View>
+  );
+}
+
+/** The view around a chart, which a screen reader takes as one picture described by `summary`. */
+export function ChartView({ summary, testID = 'chart', ...props }) {
+  return <View accessible role="img" aria-label={summary} testID={testID} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  svg: { position: 'absolute' },
+  label: { position: 'absolute', userSelect: 'none' },
+});

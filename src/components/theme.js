@@ -1,0 +1,98 @@
+import { Platform, StyleSheet, useColorScheme } from 'react-native';
+
+export const PALETTES = {
+  light: {
+    paper: '#E9EEE6',
+    panel: '#FAFCF7',
+    pressed: '#DDE5DA',
+    rule: '#C5CFC2',
+    grid: '#E1E8DD',
+    scrim: '#14233A99',
+    thumb: '#D5DDD2',
+    ink: '#14233A',
+    muted: '#4F5D66',
+    pen: '#1B4596',
+    normal: '#17653F',
+    alert: '#875000',
+    abnormal: '#AE241C',
+    normalWash: '#E0F0E3',
+    alertWash: '#FAEFD4',
+    abnormalWash: '#FAE1DC',
+    sources: {
+      wind: '#2B7FB8',
+      solar: '#E3AE1C',
+      gas: '#C65D3B',
+      nuclear: '#6F58A8',
+      biomass: '#5F9140',
+      hydro: '#45B8B0',
+      other: '#909A9C',
+    },
+    carbon: { veryLow: '#0F766E', low: '#4C9A2A', moderate: '#C99700', high: '#DB5F12', veryHigh: '#9E1B32' },
+  },
+  dark: {
+    paper: '#0E1519',
+    panel: '#161F25',
+    pressed: '#26333B',
+    rule: '#2E3C44',
+    grid: '#222E35',
+    scrim: '#000000B3',
+    thumb: '#E6EDE6',
+    ink: '#E6EDE6',
+    muted: '#9DADB2',
+    pen: '#8DB8FF',
+    normal: '#6FD3A0',
+    alert: '#F0B757',
+    abnormal: '#FF8F85',
+    normalWash: '#17322A',
+    alertWash: '#312B1C',
+    abnormalWash: '#3A2224',
+    sources: {
+      wind: '#58A9E0',
+      solar: '#F2CB55',
+      gas: '#E5825F',
+      nuclear: '#A38FDB',
+      biomass: '#8CBB68',
+      hydro: '#62D6CD',
+      other: '#7F8C91',
+    },
+    carbon: { veryLow: '#45D0C0', low: '#8CCF63', moderate: '#EBCB4B', high: '#FA9650', veryHigh: '#FF6F85' },
+  },
+};
+
+export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
+export const TOUCH_PX = 44;
+
+const MONO = Platform.select({
+  ios: 'Menlo',
+  android: 'monospace',
+  default: '"Roboto Mono", Menlo, monospace',
+});
+
+/** `maxScale` stops a style growing with the system's text size where it would no longer fit 320 px. */
+export const TYPE = {
+  hero: { fontSize: 56, lineHeight: 62, fontWeight: '300', maxScale: 1.2 },
+  figure: { fontSize: 32, lineHeight: 38, fontWeight: '400', maxScale: 1.5 },
+  title: { fontSize: 22, lineHeight: 28, fontWeight: '700', maxScale: 1.2 },
+  stat: { fontSize: 20, lineHeight: 26, fontWeight: '500', maxScale: 1.6 },
+  body: { fontSize: 16, lineHeight: 22 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  small: { fontSize: 14, lineHeight: 20 },
+  chip: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  label: { fontSize: 12, lineHeight: 16, fontFamily: MONO, fontWeight: '700', maxScale: 1.8 },
+  caption: { fontSize: 12, lineHeight: 17, fontFamily: MONO, maxScale: 1.8 },
+  axis: { fontSize: 11, lineHeight: 14, fontFamily: MONO, maxScale: 1.3 },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '600', maxScale: 1.2 },
+};
+
+export const useIsDark = () => useColorScheme() === 'dark';
+
+export const useColors = () => PALETTES[useIsDark() ? 'dark' : 'light'];
+
+/** Returns a hook that gives the style sheet for the current palette. */
+export function themedStyles(define) {
+  const light = StyleSheet.create(define(PALETTES.light));
+  const dark = StyleSheet.create(define(PALETTES.dark));
+  return function useStyles() {
+    return useIsDark() ? dark : light;
+  };
+}

@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+import { BandTimes } from '../components/BandTimes';
+import { BandedTrace, BandShading, ReferenceLines } from '../components/charts/FrequencyMarks';
+import { Panel } from '../components/layout';
+import { Text } from '../components/Text';
+import { useClock, useFeed, useSettings } from '../stores/hooks';
+import { frequencyAxis } from '../utils/chart/valueAxis';
+import { frequencyStatus, secondsByStatus, STATUS_NAMES } from '../utils/frequency';
+import { staleReason } from '../utils/freshness';
+import { HERTZ } from '../utils/units';
+import { DetailScreen } from './parts/DetailScreen';
+import { RangePanel, useRangeView } from './parts/RangePanel';
+
+function Marks({ plot, columns }) {
+  return (
+    <>
+      <BandedTrace plot={plot} columns={columns} widthPx={0.9} />
+      <ReferenceLines plot={plot} />
+    </>
+  );
+}
+
+const MEASURE = {
+  name: 'Frequency',
+  unit: HERTZ,
+  seconds: true,
+  heightPx: 260,
+  statisticNames: ['Lowest reading', 'Highest reading', 'Mean'],
+  bandName: milliHz => STATUS_NAMES[frequencyStatus(milliHz)],
+  axis: frequencyAxis,
+  Backdrop: BandShading,
+  Marks,
+};
+
+function StaleReason() {
+  const feed = useFeed('frequency');
+  const refreshMinutes = useSettings(state => state.refreshMinutes);
+  const reason = useClock(
+    ({ nowMs }) => feed.stale && staleReason({ ...feed, timeMs: feed.latest.timeMs, nowMs, refreshMinutes }),
+  );
+  return reason && <Text variant="small">{reason}</Text>;
+}
+
+export function FrequencyDetail() {
+  const view = useRangeView('frequency', 'milliHz');
+  const { series, range, summary } = view;
+  const seconds = useMemo(
+    () => summary && secondsByStatus(series, range, summary.count),
+    [series, range, summary],
+  );
+  return (
+    <DetailScreen feedId="frequency" aside={<StaleReason />} refetchHistory={view.refetch}>
+      <RangePanel view={view} measure={MEASURE} />
+      {seconds && <BandTimes secondsByStatus={seconds} partial={view.missingMs > 0} />}
+      <Panel title="What this means">
+        <Text>
+          Frequency shows the grid’s balance. It falls when demand exceeds generation and rises when
+          generation exceeds demand.
+        </Text>
+        <Text>
+          Normal is 49.8 to 50.2 Hz, where the operator aims to hold it. Alert runs from there to the
+          statutory limits of 49.5 and 50.5 Hz. It happens routinely, and is this app’s word, not an official
+          warning. Abnormal is anything beyond.
+        </Text>
+        <Text>
+          At 48.8 Hz some demand is disconnected automatically, as on 9 August 2019. Readings are 15 seconds
+          apart, so the true extreme can fall between two of them.
+        </Text>
+      </Panel>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { Panel, TableRow } from '../components/layout';
+import { MixTable } from '../components/MixTable';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { useSettings, useSnapshots, useToday } from '../stores/hooks';
+import { METRICS, readMetric } from '../utils/conditions';
+import { NO_VALUE } from '../utils/formatNumber';
+import { formatDateTime } from '../utils/formatTime';
+import { parseInstant } from '../utils/isoTime';
+import { MetricValue } from './parts/MetricValue';
+
+function Contents({ snapshot }) {
+  const demandUnit = useSettings(state => state.demandUnit);
+  const todayMs = useToday();
+  const savedMs = parseInstant(snapshot.createdAt);
+  return (
+    <>
+      {snapshot.label !== null && <Text variant="stat">{snapshot.label}</Text>}
+      <Panel title={`Saved ${formatDateTime(savedMs)}`}>
+        {METRICS.map(metric => (
+          <TableRow key={metric.field} testID={`saved-${metric.feedId}`}>
+            <Text variant="small" style={styles.name}>
+              {metric.name}
+            </Text>
+            <MetricValue
+              metric={metric}
+              value={readMetric(snapshot, metric, demandUnit)}
+              atMs={savedMs}
+              todayMs={todayMs}
+            />
+          </TableRow>
+        ))}
+      </Panel>
+      <Panel title="Generation mix">
+        {snapshot.mix ? <MixTable mix={snapshot.mix} /> : <Text tone="muted">{NO_VALUE}</Text>}
+      </Panel>
+    </>
+  );
+}
+
+export function SnapshotDetail({ navigation, route }) {
+  const snapshot = useSnapshots(state => state.items.find(item => item.id === route.params.id));
+  return (
+    <Screen title="Snapshot" onBack={() => navigation.goBack()}>
+      {snapshot ? (
+        <Contents snapshot={snapshot} />
+      ) : (
+        <Text tone="muted">This snapshot has been deleted.</Text>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1, alignSelf: 'flex-start' } });

@@ -1,0 +1,112 @@
+import { memo, useCallback, useState } from 'react';
+import { FlatList } from 'react-native';
+import { EmptyState } from '../components/Notice';
+import { RenameDialog } from '../components/RenameDialog';
+import { Frame, useScreenStyles } from '../components/Screen';
+import { SnapshotRow } from '../components/SnapshotRow';
+import { SwipeRow } from '../components/SwipeRow';
+import { Text } from '../components/Text';
+import { useServices, useSnapshots } from '../stores/hooks';
+import { MAX_SNAPSHOTS } from '../stores/snapshots';
+import { storageFailure } from '../stores/toast';
+import { SavedProblem } from './parts/SavedProblem';
+
+export const NO_SNAPSHOTS = 'Save a snapshot from the dashboard to compare later';
+
+const ACTIONS = [
+  { name: 'rename', label: 'Rename' },
+  { name: 'delete', label: 'Delete' },
+];
+
+const ListItem = memo(function ListItem({ snapshot, onOpen, onRename, onDelete }) {
+  return (
+    <SwipeRow testID={`swipe-${snapshot.id}`} onDelete={() => onDelete(snapshot)}>
+      <SnapshotRow
+        snapshot={snapshot}
+        icon="chevron-right"
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          (nativeEvent.actionName === 'delete' ? onDelete : onRename)(snapshot)
+        }
+        onPress={() => onOpen(snapshot)}
+        onLongPress={() => onRename(snapshot)}
+      />
+    </SwipeRow>
+  );
+});
+
+function useDeleteWithUndo() {
+  const { snapshots, toast } = useServices();
+  return useCallback(
+    async ({ id }) => {
+      function offerUndo(message, undo) {
+        async function onPress() {
+          try {
+            if (await undo()) toast.dismiss();
+            else offerUndo(`Not restored: you already have ${MAX_SNAPSHOTS} snapshots.`, undo);
+          } catch {
+            offerUndo(storageFailure('Snapshot not restored'), undo);
+          }
+        }
+        toast.show(message, { label: 'Undo', onPress });
+      }
+      try {
+        const undo = await snapshots.remove(id);
+        if (undo) offerUndo('Snapshot deleted', undo);
+        return true;
+      } catch {
+        toast.show(storageFailure('Snapshot not deleted'));
+        return false;
+      }
+    },
+    [snapshots, toast],
+  );
+}
+
+export function Snapshots({ navigation }) {
+  const styles = useScreenStyles();
+  const { snapshots } = useServices();
+  const items = useSnapshots(state => state.items);
+  const problem = useSnapshots(state => state.problem);
+  const [renaming, setRenaming] = useState(null);
+  const onOpen = useCallback(({ id }) => navigation.navigate('snapshot', { id }), [navigation]);
+  const onDelete = useDeleteWithUndo();
+
+  const rename = typed =>
+    snapshots.rename(renaming.id, typed).then(
+      () => setRenaming(null),
+      () => setRenaming({ ...renaming, error: storageFailure('Label not saved') }),
+    );
+
+  return (
+    <Frame title="Snapshots">
+      <FlatList
+        data={items}
+        windowSize={5}
+        contentContainerStyle={styles.content}
+        renderItem={({ item }) => (
+          <ListItem snapshot={item} onOpen={onOpen} onRename={setRenaming} onDelete={onDelete} />
+        )}
+        ListHeaderComponent={
+          <>
+            <SavedProblem what="snapshots" problem={problem} />
+            {items.length > 0 && (
+              <Text variant="small" tone="muted">
+                Swipe left to delete. Press and hold to rename.
+              </Text>
+            )}
+          </>
+        }
+        ListEmptyComponent={<EmptyState icon="bookmark-outline" message={NO_SNAPSHOTS} />}
+      />
+      {renaming && (
+        <RenameDialog
+          label={renaming.label}
+          error={renaming.error}
+          onSave={rename}
+          onCancel={() => setRenaming(null)}
+        />
+      )}
+    </Frame>
+  );
+}

@@ -1,0 +1,88 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SampleLabel } from '../components/SampleLabel';
+import { SPACE, useColors, useIsDark } from '../components/theme';
+import { Toast } from '../components/Toast';
+import { CarbonDetail } from '../pages/CarbonDetail';
+import { DemandDetail } from '../pages/DemandDetail';
+import { Disclaimer } from '../pages/Disclaimer';
+import { FrequencyDetail } from '../pages/FrequencyDetail';
+import { GasDetail } from '../pages/GasDetail';
+import { GenerationDetail } from '../pages/GenerationDetail';
+import { InterconnectorsDetail } from '../pages/InterconnectorsDetail';
+import { PickSnapshot } from '../pages/PickSnapshot';
+import { PriceDetail } from '../pages/PriceDetail';
+import { SnapshotDetail } from '../pages/SnapshotDetail';
+import { useServices, useSettings, useToast } from '../stores/hooks';
+import { TAB_BAR_PX, Tabs } from './Tabs';
+
+const Stack = createStackNavigator();
+
+const SCREENS = {
+  tabs: Tabs,
+  demand: DemandDetail,
+  frequency: FrequencyDetail,
+  carbon: CarbonDetail,
+  generation: GenerationDetail,
+  interconnectors: InterconnectorsDetail,
+  price: PriceDetail,
+  gas: GasDetail,
+  snapshot: SnapshotDetail,
+  pickSnapshot: PickSnapshot,
+};
+
+const styles = StyleSheet.create({ card: { flex: 1 } });
+
+// The back swipe starts only at the screen's edge, left of any chart.
+const SCREEN_OPTIONS = { headerShown: false, gestureResponseDistance: SPACE.xl, cardStyle: styles.card };
+
+function Screens() {
+  const colors = useColors();
+  const dark = useIsDark();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        ...DefaultTheme.colors,
+        primary: colors.pen,
+        background: colors.paper,
+        card: colors.panel,
+        text: colors.ink,
+        border: colors.rule,
+      },
+    }),
+    [colors, dark],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {Object.entries(SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function CurrentToast() {
+  const toast = useToast(state => state.toast);
+  const { bottom } = useSafeAreaInsets();
+  return toast && <Toast {...toast} bottomPx={TAB_BAR_PX + bottom} />;
+}
+
+export function Router() {
+  const { isSample } = useServices();
+  const accepted = useSettings(state => state.disclaimerAccepted);
+  return (
+    <>
+      <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
+      {isSample && <SampleLabel />}
+      {accepted ? <Screens /> : <Disclaimer />}
+      <CurrentToast />
+    </>
+  );
+}
