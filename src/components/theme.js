@@ -81,6 +81,7 @@ export const TYPE = {
   label: { fontSize: 12, lineHeight: 16, fontFamily: MONO, fontWeight: '700', maxScale: 1.8 },
   caption: { fontSize: 12, lineHeight: 17, fontFamily: MONO, maxScale: 1.8 },
   axis: { fontSize: 11, lineHeight: 14, fontFamily: MONO, maxScale: 1.3 },
+  readout: { fontSize: 14, lineHeight: 19, fontWeight: '600', maxScale: 1.25 },
   tab: { fontSize: 11, lineHeight: 14, fontWeight: '600', maxScale: 1.2 },
 };
 

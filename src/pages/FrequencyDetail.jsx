@@ -12,9 +12,11 @@ import { DetailScreen } from './parts/DetailScreen';
 import { RangePanel, useRangeView } from './parts/RangePanel';
 
 function Marks({ plot, columns }) {
+  // A pen as wide as a column leaves no stripes between neighbours.
+  const columnPx = columns.columnMs * plot.x.slope;
   return (
     <>
-      <BandedTrace plot={plot} columns={columns} widthPx={0.9} />
+      <BandedTrace plot={plot} columns={columns} widthPx={Math.max(1, columnPx)} />
       <ReferenceLines plot={plot} />
     </>
   );

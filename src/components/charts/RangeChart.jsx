@@ -45,7 +45,7 @@ export const RangeChart = memo(function RangeChart({
       <Scrubber
         plot={plot}
         columns={columns}
-        idleLines={[`${unit.symbol}, UK time`, summary ? 'Touch and drag to read' : '']}
+        caption={`${unit.symbol}, UK time`}
         readColumn={index => describeColumn(measure, series, range, columns, index, todayMs)}
       >
         <Plot plot={plot} backdrop={Backdrop && <Backdrop plot={plot} />}>

@@ -2,20 +2,47 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { columnIndexAt } from '../../utils/chart/columns';
-import { Text, useTypeStyle } from '../Text';
+import { Row } from '../layout';
+import { Text } from '../Text';
 import { SPACE, themedStyles } from '../theme';
 import { columnX, Ring } from './Extremes';
 
-const READOUT_LINES = 3;
+function Cursor({ plot, columns, index, lines: [time, ...readings] }) {
+  const styles = useStyles();
+  const xPx = columnX(plot, columns, index);
+  const values = columns.lows[index] === null ? [] : [...new Set([columns.lows[index], columns.highs[index]])];
+  return (
+    <>
+      <View style={[styles.cursor, { left: xPx - 0.5, height: plot.bottom + SPACE.xs }]} />
+      {values.map(value => (
+        <Ring key={value} xPx={xPx} yPx={plot.y.at(value)} />
+      ))}
+      {/* Above the chart, clear of the finger. The spacers slide it along and keep it in bounds at any size. */}
+      <View style={styles.readoutTrack}>
+        <View style={{ flexGrow: xPx }} />
+        <View testID="readout" style={styles.readout}>
+          <Text variant="axis" tone="panel">
+            {time}
+          </Text>
+          {readings.map(reading => (
+            <Text key={reading} variant="readout" tone="panel">
+              {reading}
+            </Text>
+          ))}
+        </View>
+        <View style={{ flexGrow: plot.widthPx - xPx }} />
+      </View>
+    </>
+  );
+}
 
 /**
- * Reads out the column under the finger above `children`, which it never draws again. `readColumn(index)` gives
+ * Reads out the column under the finger over `children`, which it never draws again. `readColumn(index)` gives
  * the lines to show. A drag that starts upwards or downwards is left to the page, and the touch area starts
  * clear of the edge that the back swipe uses.
  */
-export function Scrubber({ plot, columns, readColumn, idleLines, children }) {
+export function Scrubber({ plot, columns, readColumn, caption, children }) {
   const styles = useStyles();
-  const linePx = useTypeStyle('axis').lineHeight + 2;
   const [timeMs, setTimeMs] = useState(null);
   const follow = event => setTimeMs(plot.x.invert(plot.left + event.x));
   const pan = usePanGesture({
@@ -28,27 +55,19 @@ export function Scrubber({ plot, columns, readColumn, idleLines, children }) {
     onFinalize: () => setTimeMs(null),
   });
   const index = timeMs === null ? null : columnIndexAt(columns, timeMs);
-  const xPx = index === null ? 0 : columnX(plot, columns, index);
-  const touched =
-    index === null || columns.lows[index] === null
-      ? []
-      : [...new Set([columns.lows[index], columns.highs[index]])];
 
   return (
     <>
-      <View testID="readout" style={[styles.readout, { minHeight: READOUT_LINES * linePx }]}>
-        {(index === null ? idleLines : readColumn(index)).map((line, i) => (
-          <Text key={i} variant="axis" tone={index === null ? 'muted' : 'ink'} style={{ lineHeight: linePx }}>
-            {line}
+      <Row spread style={styles.caption}>
+        {[caption, 'Touch to read'].map(words => (
+          <Text key={words} variant="axis" tone="muted">
+            {words}
           </Text>
         ))}
-      </View>
+      </Row>
       <View>
         {children}
-        {index !== null && <View style={[styles.cursor, { left: xPx - 0.5, height: plot.bottom }]} />}
-        {touched.map(value => (
-          <Ring key={value} xPx={xPx} yPx={plot.y.at(value)} />
-        ))}
+        {index !== null && <Cursor plot={plot} columns={columns} index={index} lines={readColumn(index)} />}
         <View style={[styles.touchArea, { left: plot.left, height: plot.bottom }]}>
           <GestureDetector gesture={pan} touchAction="pan-y">
             <View testID="chart-touch" collapsable={false} style={styles.fill} />
@@ -60,8 +79,10 @@ export function Scrubber({ plot, columns, readColumn, idleLines, children }) {
 }
 
 const useStyles = themedStyles(colors => ({
-  readout: { marginBottom: SPACE.xs },
-  cursor: { position: 'absolute', top: 0, width: 1, backgroundColor: colors.ink, pointerEvents: 'none' },
+  caption: { marginVertical: SPACE.xs },
+  cursor: { position: 'absolute', top: -SPACE.xs, width: 1, backgroundColor: colors.ink, pointerEvents: 'none' },
+  readoutTrack: { position: 'absolute', left: 0, right: 0, bottom: '100%', paddingBottom: SPACE.xs, flexDirection: 'row', pointerEvents: 'none' },
+  readout: { flexShrink: 1, paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, backgroundColor: colors.pen },
   touchArea: { position: 'absolute', top: 0, right: 0 },
   fill: { flex: 1 },
 }));

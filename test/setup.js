@@ -1,0 +1,22 @@
+import fc from 'fast-check';
+
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@react-native-async-storage/async-storage', () => ({ createAsyncStorage: jest.fn() }));
+jest.mock('react-native-get-random-values', () => ({}));
+
+fc.configureGlobal({ seed: 50, numRuns: 100 });
+
+// React recovers from some crashes and only logs them, and the app catches a failed fetch, so both are collected.
+let faults;
+
+beforeEach(() => {
+  faults = [];
+  jest.spyOn(console, 'error').mockImplementation((...words) => faults.push(words.join(' ')));
+  global.fetch = async url => {
+    faults.push(`Unmocked fetch of ${url}`);
+    throw new TypeError('No network in tests');
+  };
+});
+
+afterEach(() => expect(faults).toEqual([]));
