@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">GridTrace</string>
+    <string name="app_name">Grid Trace</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="paper">#0E1519</color>
+</resources>
