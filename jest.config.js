@@ -5,7 +5,9 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['src', 'test', 'scripts', 'preview'],
   transform: { '\\.jsx$': 'babel-jest', ...preset.transform },
-  transformIgnorePatterns: ['node_modules/(?!(@react-native|@react-navigation|react-native|standard-navigation|uuid))'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native|@react-navigation|react-native|standard-navigation|uuid))',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   globalSetup: '<rootDir>/test/farTimeZone.js',

@@ -13,6 +13,7 @@ module.exports = mergeConfig(phoneConfig, {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest({ ...context, preferNativePlatform: false }, WEB_TWINS[name] ?? name, platform),
   },
+  transformer: { babelTransformerPath: require.resolve('./webTransformer') },
   serializer: { getModulesRunBeforeMainModule: () => [], getPolyfills: () => [] },
   reporter: { update: () => {} },
 });

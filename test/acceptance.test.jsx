@@ -13,7 +13,9 @@ test('1. Fresh install, online: all seven tiles have values and "as of" times', 
   expect(textOf('tile-demand')).toBe('Demand 24.0 GW as of 18:00');
   expect(textOf('tile-frequency')).toContain('49.750 Hz Alert as of 18:00:30 · 0 s ago');
   expect(textOf('tile-carbon')).toBe('Carbon intensity 120 gCO₂/kWh Low as of 18:00 estimated');
-  expect(textOf('tile-generation')).toContain('75.0 % Low-carbon as of 18:00 estimated Wind 41.7% Solar 8.3% Gas 25.0%');
+  expect(textOf('tile-generation')).toContain(
+    '75.0 % Low-carbon as of 18:00 estimated Wind 41.7% Solar 8.3% Gas 25.0%',
+  );
   expect(textOf('tile-interconnectors')).toBe('Interconnectors 1.1 GW Net import as of 18:00');
   expect(textOf('tile-price')).toBe('Wholesale price 120.00 £/MWh as of 18:00');
   expect(textOf('tile-gas')).toBe('Gas storage 9,000 GWh as of 14 Oct 2026');

@@ -25,7 +25,12 @@ export function createFakeProviders({ now = () => Date.now(), grid = createLifel
 
     async fetch(url, options) {
       const nowMs = now() + providers.skewMs;
-      const reply = { url, status: 200, headers: { date: new Date(nowMs).toUTCString() }, ...providerReply(url, options.body, providers.grid, nowMs) };
+      const reply = {
+        url,
+        status: 200,
+        headers: { date: new Date(nowMs).toUTCString() },
+        ...providerReply(url, options.body, providers.grid, nowMs),
+      };
       const request = { route: reply.route, url, options, bytes: 0 };
       providers.requests.push(request);
       await providers.alter(reply);

@@ -25,7 +25,8 @@ export function createMemoryStorage(entries = {}) {
 
     async setMany(batch) {
       if (storage.failWrites) throw new Error('Disk full');
-      if (Object.values(batch).some(value => Buffer.byteLength(value) > MAX_VALUE_BYTES)) throw new Error('Row too big');
+      if (Object.values(batch).some(value => Buffer.byteLength(value) > MAX_VALUE_BYTES))
+        throw new Error('Row too big');
       for (const [key, value] of Object.entries(batch)) values.set(key, value);
       storage.writes.push(...Object.keys(batch));
       storage.onChange();

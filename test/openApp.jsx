@@ -18,7 +18,9 @@ export function textOf(target = screen.root) {
     if (node.props['aria-hidden']) return '';
     return node.children.map(read).join(node.type === 'Text' ? '' : ' ');
   };
-  return read(typeof target === 'string' ? screen.getByTestId(target) : target).replace(/\s+/g, ' ').trim();
+  return read(typeof target === 'string' ? screen.getByTestId(target) : target)
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** Presses the control with these words, and lets any screen change finish. */
@@ -46,11 +48,21 @@ export async function actOn(element, actionName) {
  * Opens the whole app and accepts the disclaimer. It runs on the stand-in with the fixed values, changed by
  * `grid`; or, given fake `providers`, on the live adapters.
  */
-export async function openApp({ grid: changes, providers, fault, connected = true, accept = true, storage = createMemoryStorage(), isSample } = {}) {
+export async function openApp({
+  grid: changes,
+  providers,
+  fault,
+  connected = true,
+  accept = true,
+  storage = createMemoryStorage(),
+  isSample,
+} = {}) {
   const grid = { ...fixedGrid, ...changes };
   const feed = createStandInFeed({ now: () => Date.now(), grid });
   if (fault) feed.setFault(fault);
-  const createFeed = providers ? options => createLiveFeed({ ...options, fetch: providers.fetch }) : () => feed;
+  const createFeed = providers
+    ? options => createLiveFeed({ ...options, fetch: providers.fetch })
+    : () => feed;
 
   let onNetInfo;
   let onAppState;

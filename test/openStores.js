@@ -21,7 +21,11 @@ export function withFakeClock() {
 let ids = 0;
 
 /** The stores on the live adapters, opened, accepted and past their first refresh. Pass another's `storage` to restart it. */
-export async function openStores({ storage = createMemoryStorage(), providers = createFakeProviders(), connected = true } = {}) {
+export async function openStores({
+  storage = createMemoryStorage(),
+  providers = createFakeProviders(),
+  connected = true,
+} = {}) {
   const services = await openServices({
     storage,
     newId: () => `id-${++ids}`,
@@ -29,14 +33,16 @@ export async function openStores({ storage = createMemoryStorage(), providers = 
   });
   services.setConnected(connected);
   services.setForeground(true);
-  if (!services.settings.store.getState().disclaimerAccepted) services.settings.change({ disclaimerAccepted: true });
+  if (!services.settings.store.getState().disclaimerAccepted)
+    services.settings.change({ disclaimerAccepted: true });
   await pass();
   const { cache } = services;
   return {
     ...services,
     storage,
     providers,
-    summary: (feedId, column, range) => summarise(seriesOf(FEEDS[feedId], cache.pagesOf(feedId), range, column), range),
+    summary: (feedId, column, range) =>
+      summarise(seriesOf(FEEDS[feedId], cache.pagesOf(feedId), range, column), range),
     async restart(options) {
       await pass();
       services.setForeground(false);

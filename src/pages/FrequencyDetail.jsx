@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { BandTimes } from '../components/BandTimes';
 import { BandedTrace, BandShading, ReferenceLines } from '../components/charts/FrequencyMarks';
 import { Panel } from '../components/layout';
@@ -45,15 +44,12 @@ function StaleReason() {
 
 export function FrequencyDetail() {
   const view = useRangeView('frequency', 'milliHz');
-  const { series, range, summary } = view;
-  const seconds = useMemo(
-    () => summary && secondsByStatus(series, range, summary.count),
-    [series, range, summary],
-  );
   return (
     <DetailScreen feedId="frequency" aside={<StaleReason />} refetchHistory={view.refetch}>
       <RangePanel view={view} measure={MEASURE} />
-      {seconds && <BandTimes secondsByStatus={seconds} partial={view.missingMs > 0} />}
+      {view.summary && (
+        <BandTimes secondsByStatus={secondsByStatus(view.summary)} partial={view.missingMs > 0} />
+      )}
       <Panel title="What this means">
         <Text>
           Frequency shows the grid’s balance. It falls when demand exceeds generation and rises when

@@ -1,4 +1,4 @@
-import { FREQUENCY_STEP_MS, PLAUSIBLE_MILLIHZ, toMilliHz } from '../utils/frequency';
+import { FREQUENCY_STEP_MS, NORMAL_MILLIHZ, PLAUSIBLE_MILLIHZ, toMilliHz } from '../utils/frequency';
 import { parseDate } from '../utils/isoTime';
 import { CARBON_GRAMS, DEMAND_MW, FLOW_MW, GAS_GWH, OUTPUT_MW, PRICE_GBP } from '../utils/limits';
 import { linkKey } from '../utils/links';
@@ -43,6 +43,8 @@ const DEFAULTS = {
   spot: false,
   /** Limits for columns that `columns` does not name; null allows none. */
   otherColumns: null,
+  /** A band outside which statistics list each reading. */
+  usual: undefined,
 };
 
 const FUELS = {
@@ -68,6 +70,7 @@ const TABLE = {
     requestMs: DAY_MS,
     recentMs: 10 * MINUTE_MS,
     traceMs: HOUR_MS,
+    usual: NORMAL_MILLIHZ,
     columns: { milliHz: PLAUSIBLE_MILLIHZ },
     fetch: (gridFeed, range) => gridFeed.getFrequency(range),
     toRows: rowsOf(reading => ({ milliHz: toMilliHz(reading.value) })),

@@ -1,4 +1,3 @@
-import { mapPages } from './series';
 import { SECOND_MS } from './time';
 
 export const FREQUENCY_STEP_MS = 15 * SECOND_MS;
@@ -19,28 +18,10 @@ export function frequencyStatus(milliHz) {
   return milliHz >= STATUTORY_MILLIHZ[0] && milliHz <= STATUTORY_MILLIHZ[1] ? 'alert' : 'abnormal';
 }
 
-function countExcursions(values, start, end) {
-  const [low, high] = NORMAL_MILLIHZ;
-  const counts = { alert: 0, abnormal: 0 };
-  for (let i = start; i < end; i++) {
-    const value = values[i];
-    if (value !== null && (value < low || value > high)) counts[frequencyStatus(value)]++;
-  }
-  return counts;
-}
-
-/** Seconds in each status: its readings × 15 s. `readingCount` is the range's, from `summarise`. */
-export function secondsByStatus(series, range, readingCount) {
-  let alert = 0;
-  let abnormal = 0;
-  for (const { result } of mapPages(series, range, 'excursions', countExcursions)) {
-    alert += result.alert;
-    abnormal += result.abnormal;
-  }
+/** Seconds in each status, as its readings × 15 s, from the summary of a series whose `usual` band is Normal. */
+export function secondsByStatus({ count, unusual }) {
   const stepSeconds = FREQUENCY_STEP_MS / SECOND_MS;
-  return {
-    normal: (readingCount - alert - abnormal) * stepSeconds,
-    alert: alert * stepSeconds,
-    abnormal: abnormal * stepSeconds,
-  };
+  const seconds = { normal: (count - unusual.length) * stepSeconds, alert: 0, abnormal: 0 };
+  for (const milliHz of unusual) seconds[frequencyStatus(milliHz)] += stepSeconds;
+  return seconds;
 }

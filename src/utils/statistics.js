@@ -1,41 +1,65 @@
 import { mapPages } from './series';
 
-function summariseSlots(values, start, end) {
-  let first = start;
-  while (first < end && values[first] === null) first++;
-  if (first === end) return null;
-  let min = values[first];
-  let max = min;
+const ANY_VALUE = [-Infinity, Infinity];
+
+function summariseSlots(values, start, end, [usualLow, usualHigh]) {
+  let min = Infinity;
+  let max = -Infinity;
+  // Most readings are neither a new extreme nor unusual, and these two bounds rule out both at once.
+  let low = min;
+  let high = max;
   let sum = 0;
-  let blanks = 0;
-  for (let i = first; i < end; i++) {
+  let count = end - start;
+  const unusual = [];
+  for (let i = start; i < end; i++) {
     const value = values[i];
     if (value === null) {
-      blanks++;
+      count--;
       continue;
     }
     sum += value;
-    if (value < min) min = value;
-    else if (value > max) max = value;
+    if (value < low || value > high) {
+      if (value < usualLow || value > usualHigh) unusual.push(value);
+      if (value < min) min = value;
+      if (value > max) max = value;
+      low = min > usualLow ? min : usualLow;
+      high = max < usualHigh ? max : usualHigh;
+    }
   }
-  const count = end - first - blanks;
-  return { min, max, sum, count, minSlot: values.indexOf(min, first), maxSlot: values.indexOf(max, first) };
+  return {
+    min,
+    max,
+    sum,
+    count,
+    unusual,
+    minSlot: values.indexOf(min, start),
+    maxSlot: values.indexOf(max, start),
+  };
 }
 
-/** `{min, max, mean, count}` over every reading, or null with none. Extremes are `{value, timeMs}`, the earliest on a tie. */
+/**
+ * `{min, max, sum, mean, count, unusual}` over every reading, or null with none. Extremes are `{value, timeMs}`, the
+ * earliest on a tie. `unusual` lists the readings outside the series' `usual` band, if it has one.
+ */
 export function summarise(series, range) {
+  const { stepMs, usual = ANY_VALUE } = series;
+  const parts = mapPages(series, range, `summary ${usual}`, (values, start, end) =>
+    summariseSlots(values, start, end, usual),
+  );
   let min = null;
   let max = null;
   let sum = 0;
   let count = 0;
-  for (const { startMs, result } of mapPages(series, range, 'summary', summariseSlots)) {
-    if (!result) continue;
+  let unusual = [];
+  for (const { startMs, result } of parts) {
+    if (result.count === 0) continue;
     if (!min || result.min < min.value)
-      min = { value: result.min, timeMs: startMs + result.minSlot * series.stepMs };
+      min = { value: result.min, timeMs: startMs + result.minSlot * stepMs };
     if (!max || result.max > max.value)
-      max = { value: result.max, timeMs: startMs + result.maxSlot * series.stepMs };
+      max = { value: result.max, timeMs: startMs + result.maxSlot * stepMs };
     sum += result.sum;
     count += result.count;
+    unusual = unusual.concat(result.unusual);
   }
-  return count === 0 ? null : { min, max, mean: sum / count, count };
+  return count === 0 ? null : { min, max, sum, mean: sum / count, count, unusual };
 }

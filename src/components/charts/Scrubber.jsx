@@ -10,7 +10,8 @@ import { columnX, Ring } from './Extremes';
 function Cursor({ plot, columns, index, lines: [time, ...readings] }) {
   const styles = useStyles();
   const xPx = columnX(plot, columns, index);
-  const values = columns.lows[index] === null ? [] : [...new Set([columns.lows[index], columns.highs[index]])];
+  const values =
+    columns.lows[index] === null ? [] : [...new Set([columns.lows[index], columns.highs[index]])];
   return (
     <>
       <View style={[styles.cursor, { left: xPx - 0.5, height: plot.bottom + SPACE.xs }]} />
@@ -80,9 +81,28 @@ export function Scrubber({ plot, columns, readColumn, caption, children }) {
 
 const useStyles = themedStyles(colors => ({
   caption: { marginVertical: SPACE.xs },
-  cursor: { position: 'absolute', top: -SPACE.xs, width: 1, backgroundColor: colors.ink, pointerEvents: 'none' },
-  readoutTrack: { position: 'absolute', left: 0, right: 0, bottom: '100%', paddingBottom: SPACE.xs, flexDirection: 'row', pointerEvents: 'none' },
-  readout: { flexShrink: 1, paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, backgroundColor: colors.pen },
+  cursor: {
+    position: 'absolute',
+    top: -SPACE.xs,
+    width: 1,
+    backgroundColor: colors.ink,
+    pointerEvents: 'none',
+  },
+  readoutTrack: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '100%',
+    paddingBottom: SPACE.xs,
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+  readout: {
+    flexShrink: 1,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    backgroundColor: colors.pen,
+  },
   touchArea: { position: 'absolute', top: 0, right: 0 },
   fill: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 import { isoDate, parseDate } from '../../utils/isoTime';
 import { isRecord, parseJson } from '../../utils/json';
 import { isSpanList } from '../../utils/spans';
+import { summarise } from '../../utils/statistics';
 
 // The cache's keys and values (docs/storage.md). A value that fails any check decodes as null and is fetched again.
 
@@ -25,13 +26,19 @@ export function decode(text) {
   return stored?.version === VERSION ? stored : null;
 }
 
-function fits(values, [min, max]) {
-  const count = values.length;
-  for (let i = 0; i < count; i++) {
-    const value = values[i];
-    if (value !== null && !(typeof value === 'number' && value >= min && value <= max)) return false;
-  }
-  return true;
+const fits = (value, [min, max]) => Number.isInteger(value) && value >= min && value <= max;
+
+/**
+ * Checks a column through its statistics, which are remembered for the screen that asked for it.
+ * Text or an object among the values spoils the sum, and a number out of limits is an extreme.
+ */
+function isColumn({ stepMs, pageMs, usual }, values, limits) {
+  if (!Array.isArray(values) || values.length !== pageMs / stepMs) return false;
+  const summary = summarise({ stepMs, usual, pages: [{ startMs: 0, values }] }, { fromMs: 0, toMs: pageMs });
+  return (
+    !summary ||
+    (Number.isInteger(summary.sum) && fits(summary.min.value, limits) && fits(summary.max.value, limits))
+  );
 }
 
 function hasColumns(feed, columns, isValid) {
@@ -44,15 +51,10 @@ function hasColumns(feed, columns, isValid) {
 
 export function decodePage(feed, startMs, text) {
   const stored = decode(text);
-  const slots = feed.pageMs / feed.stepMs;
   const valid =
     stored?.startMs === startMs &&
     isSpanList(stored.fetched) &&
-    hasColumns(
-      feed,
-      stored.columns,
-      (values, limits) => Array.isArray(values) && values.length === slots && fits(values, limits),
-    );
+    hasColumns(feed, stored.columns, (values, limits) => isColumn(feed, values, limits));
   return valid ? { startMs, fetched: stored.fetched, columns: stored.columns } : null;
 }
 
@@ -63,9 +65,7 @@ export function decodeStatus(feed, text) {
   if (!stored) return null;
   const { latest, lastSuccessMs, lastError, newestSlotMs, askedToMs, tail } = stored;
   const valid =
-    (latest === null ||
-      (isTime(latest?.timeMs) &&
-        hasColumns(feed, latest.values, (value, limits) => value !== null && fits([value], limits)))) &&
+    (latest === null || (isTime(latest?.timeMs) && hasColumns(feed, latest.values, fits))) &&
     [lastSuccessMs, newestSlotMs, askedToMs].every(value => value === null || isTime(value)) &&
     (lastError === null || typeof lastError === 'string') &&
     isSpanList(tail);

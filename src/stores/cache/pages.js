@@ -68,6 +68,7 @@ function derivedColumn(feed, page, derive) {
 /** A series (see utils/series.js) of one column, given by its name or as a function of a slot's values. */
 export const seriesOf = (feed, pages, range, column) => ({
   stepMs: feed.stepMs,
+  usual: feed.usual,
   pages: pagesIn(feed, pages, range).map(page => ({
     startMs: page.startMs,
     values: typeof column === 'function' ? derivedColumn(feed, page, column) : page.columns[column],
