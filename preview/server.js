@@ -24,6 +24,8 @@ async function passGasThrough(request, response, fetchGas) {
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
     const replyText = await reply.text();
+    // The app checks its clock against a reply's date, and this machine's says nothing about the provider's.
+    response.sendDate = false;
     response.writeHead(reply.status, { 'Content-Type': 'application/json' }).end(replyText);
   } catch {
     // No reply, as the app would see it: an error page would hide that the machine is offline.

@@ -32,7 +32,7 @@ export function LoadProgress({ period, missingMs, loading, error, offline, retry
       style={styles.progress}
     >
       <Text variant="caption" tone="muted">
-        Loading… {loaded}
+        Loading: {loaded}
       </Text>
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${percent}%` }]} />

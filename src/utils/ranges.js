@@ -6,6 +6,6 @@ export const RANGES = [
   { id: '30d', label: '30 d', name: '30 days', lengthMs: 30 * DAY_MS, unitMs: DAY_MS },
 ];
 
-/** "12 of 30 days loaded", rounded down so that a partial range never reads as whole. */
+/** "12 of 30 days", rounded down so that a partial range never reads as whole. */
 export const describeLoaded = ({ name, lengthMs, unitMs }, missingMs) =>
-  `${Math.max(0, Math.floor((lengthMs - missingMs) / unitMs))} of ${name} loaded`;
+  `${Math.max(0, Math.floor((lengthMs - missingMs) / unitMs))} of ${name}`;

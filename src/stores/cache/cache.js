@@ -137,7 +137,8 @@ export function createCache({ storage, gridFeed, now }) {
       }
       const status = statusOf(feedId);
       const fields = refresh ? { lastSuccessMs: now(), lastError: null } : {};
-      if (refresh || !feed.spot) fields.latest = newerLatest(status.latest, newestRow, request.overtaken);
+      if (refresh || !feed.spot)
+        fields.latest = newerLatest(status.latest, newestRow, request.overtaken, askedAtMs);
       if (spot) {
         save(feedId, fields);
       } else {

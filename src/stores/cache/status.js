@@ -17,7 +17,10 @@ export const BLANK_STATUS = {
 /** After this long, an empty stretch is a gap and not a late source. */
 const LATEST_ARRIVAL_MS = 2 * DAY_MS;
 
-export function newerLatest(latest, row, overtaken) {
+export function newerLatest(latest, row, overtaken, askedAtMs) {
+  // A forecast for a time yet to come was taken while the clock ran fast.
+  if (row && latest?.values.estimated === 1 && latest.timeMs > askedAtMs && overtaken.length === 0)
+    return row;
   if (!row || (latest && row.timeMs < latest.timeMs)) return latest;
   if (!latest || row.timeMs > latest.timeMs) return row;
   const keep =

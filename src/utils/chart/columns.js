@@ -1,14 +1,15 @@
 import { mapPages } from '../series';
-import { DAY_MS, floorTo } from '../time';
+import { DAY_MS, floorTo, MINUTE_MS } from '../time';
 
 /**
- * The narrowest column of at least a pixel that divides a day. Columns then sit still on the clock
+ * The narrowest column of at least a pixel that divides a day into round times. Columns then sit still on the clock
  * as the range rolls, and a folded day serves every later redraw.
  */
 export function columnWidthMs(rangeMs, widthPx, stepMs) {
   const slotsPerDay = DAY_MS / stepMs;
   let slots = Math.min(slotsPerDay, Math.max(1, Math.ceil(rangeMs / stepMs / widthPx)));
-  while (slotsPerDay % slots !== 0) slots++;
+  const isRound = widthMs => DAY_MS % widthMs === 0 && (widthMs < MINUTE_MS || widthMs % MINUTE_MS === 0);
+  while (!isRound(slots * stepMs)) slots++;
   return slots * stepMs;
 }
 

@@ -27,7 +27,7 @@ export function describeColumn(measure, series, range, { startMs, columnMs }, in
   const summary = summarise(series, { fromMs, toMs: Math.min(range.toMs, endMs - 1) });
   if (summary?.count === 1)
     return [when(measure, summary.min.timeMs, todayMs), reading(measure, summary.min.value)];
-  const span = `${formatMoment(fromMs, todayMs)}–${formatClock(Math.min(range.toMs, endMs))}`;
+  const span = `${formatMoment(fromMs, todayMs)}–${formatClock(endMs)}`;
   if (!summary) return [span, 'No readings'];
   return [span, `High ${reading(measure, summary.max.value)}`, `Low ${reading(measure, summary.min.value)}`];
 }

@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, openTile, press, tap, textOf, wait } from '../../test/openApp';
+import { TEATIME_MS, withFakeClock } from '../../test/openStores';
+import { fixedGrid } from '../api/standIn/fixedGrid';
+import { FEED_IDS } from '../stores/feeds';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time';
+
+withFakeClock();
+
+const NOTHING = Object.fromEntries(Object.keys(fixedGrid).map(name => [name, () => null]));
+const pageText = () => textOf('page');
+
+test.each(FEED_IDS)('%s has loading, failed, empty and offline states', async feedId => {
+  const app = await openApp({ grid: NOTHING, fault: { delayMs: 3000, status: 500 } });
+  await openTile(feedId);
+  expect(textOf('newest')).toBe('Loading…');
+  await wait(10_000);
+  expect(pageText()).toMatch(/^Unavailable .*HTTP 500.* Retry/);
+
+  app.feed.setFault({});
+  await press('Refresh');
+  expect(textOf('newest')).toMatch(/^Nothing published lately/);
+  expect(pageText()).not.toMatch(/Unavailable|Partly|NaN/);
+  expect(pageText().includes('No interconnector data for this period')).toBe(feedId === 'interconnectors');
+
+  await app.setConnected(false);
+  expect(pageText()).toContain('You are offline. Connect to load this.');
+});
+
+test('carbon’s points are coloured by band', async () => {
+  await openApp({ grid: { carbonG: timeMs => (timeMs < TEATIME_MS - 2 * DAY_MS ? 400 : 40) } });
+  await openTile('carbon');
+  const bands = () => screen.getAllByTestId(/^dots-/).map(dots => dots.props.testID);
+  expect(bands()).toEqual(['dots-veryLow']);
+  await tap('range-7d');
+  expect(bands()).toEqual(['dots-veryHigh', 'dots-veryLow']);
+});
+
+test('generation bands only the half hours where wind and solar exceed gas, and has low-carbon history', async () => {
+  const windy = fixedGrid.mix();
+  const calm = { ...windy, wind: 0, gas: 16000 };
+  await openApp({ grid: { mix: timeMs => (timeMs % (12 * HOUR_MS) < 3 * HOUR_MS ? windy : calm) } });
+  await openTile('generation');
+  expect(screen.getAllByTestId('renewables-leading')).toHaveLength(2);
+  expect(textOf('newest')).toMatch(/Wind and solar do not lead$/);
+  await tap('range-30d');
+  expect(['min', 'max', 'mean'].map(name => textOf(`stat-${name}`).split(' ').at(-2))).toEqual([
+    '33.3',
+    '75.0',
+    '43.8',
+  ]);
+});
+
+test('just after midnight the tile keeps the last price, and the detail says today has none', async () => {
+  const midnightMs = Date.parse('2026-10-14T23:00Z');
+  jest.setSystemTime(midnightMs + 5 * MINUTE_MS);
+  await openApp({ grid: { priceGBP: timeMs => (timeMs < midnightMs ? 61.5 : null) } });
+  expect(textOf('tile-price')).toContain('61.50 £/MWh as of 14 Oct, 23:30');
+  await openTile('price');
+  expect(pageText()).toContain('No prices for today yet');
+});
+
+test.each([
+  ['2026-03-29T22:45Z', 46],
+  ['2026-10-25T23:45Z', 50],
+])('late on %s there are %i price bars', async (time, bars) => {
+  jest.setSystemTime(Date.parse(time));
+  await openApp({ grid: { priceGBP: () => 50 } });
+  await openTile('price');
+  expect(screen.getAllByTestId('price-bar')).toHaveLength(bars);
+  expect(textOf('stat-max')).toBe('High 00:00 50.00 £/MWh');
+});
+
+test('gas with nothing near last year’s date says "No comparison"', async () => {
+  await openApp({ grid: { gasGWh: timeMs => (timeMs > TEATIME_MS - 300 * DAY_MS ? 9000 : null) } });
+  await openTile('gas');
+  expect(textOf('year-on-year')).toMatch(/9,000 GWh No comparison$/);
+});
+
+test('a gas spike cached while it was new is left out once later days expose it', async () => {
+  const spikeMs = Date.parse('2026-10-14');
+  const app = await openApp({ grid: { gasGWh: timeMs => (timeMs === spikeMs ? 15000 : 9000) } });
+  app.grid.gasGWh = timeMs => (timeMs === spikeMs ? null : 9000);
+  await app.restart({ afterMs: 4 * DAY_MS });
+  await openTile('gas');
+  expect(screen.getByTestId('chart')).toHaveAccessibleName(/This year: between 9,000 GWh and 9,000 GWh/);
+});

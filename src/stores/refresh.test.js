@@ -1,0 +1,213 @@
+import { createFakeProviders, holdReplies, NEVER } from '../../test/fakeProviders';
+import { lastMs, openStores, pass, withFakeClock } from '../../test/openStores';
+import { isStale } from '../utils/freshness';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
+import { FEED_IDS } from './feeds';
+
+withFakeClock();
+
+const failed = app => FEED_IDS.filter(id => app.cache.statusOf(id).lastError);
+const isOffline = app => app.refresh.store.getState().offline;
+
+async function routesDuring(app, ms, start = () => {}) {
+  const before = app.providers.requests.length;
+  start();
+  await pass(ms);
+  return app.providers.requests.slice(before).map(request => request.route);
+}
+const count = (routes, route) => routes.filter(other => other === route).length;
+
+test('a healthy frequency feed never goes stale on default settings, even when slow', async () => {
+  const app = await openStores();
+  app.providers.on('*', () => new Promise(done => setTimeout(done, 9 * SECOND_MS)));
+  let staleSeconds = 0;
+  for (let second = 0; second < 1800; second++) {
+    await pass(SECOND_MS);
+    if (isStale('frequency', app.cache.statusOf('frequency').latest.timeMs, Date.now())) staleSeconds++;
+  }
+  expect(staleSeconds).toBe(0);
+});
+
+test.each([
+  [0, 0, 0],
+  [5, 6, 18],
+  [15, 2, 2],
+  [30, 1, 1],
+])(
+  'on %i minutes, half an hour has %i refreshes and %i frequency requests',
+  async (refreshMinutes, refreshes, frequencyRequests) => {
+    const app = await openStores();
+    await app.settings.change({ refreshMinutes });
+    const routes = await routesDuring(app, 30 * MINUTE_MS);
+    expect(['spotFuels', 'frequency', 'gas', 'embedded'].map(route => count(routes, route))).toEqual([
+      refreshes,
+      frequencyRequests,
+      0,
+      0,
+    ]);
+  },
+);
+
+test('gas and the estimates rest for an hour, across a restart too, unless the refresh is manual', async () => {
+  const app = await (await openStores()).restart();
+  const calls = () => ['gas', 'embedded'].map(route => app.providers.to(route).length);
+  expect(calls()).toEqual([1, 1]);
+  await app.refresh.everything();
+  expect(calls()).toEqual([2, 2]);
+  await pass(HOUR_MS);
+  expect(calls()).toEqual([3, 3]);
+});
+
+test('after a failed top-up there is none until the feed next succeeds', async () => {
+  const app = await openStores();
+  app.providers.on('frequency', { status: 500 });
+  expect(await routesDuring(app, 4.9 * MINUTE_MS)).toEqual(['frequency']);
+  app.providers.heal();
+  expect(count(await routesDuring(app, 2.2 * MINUTE_MS), 'frequency')).toBe(2);
+});
+
+test('nothing is fetched in the background, and what is due is fetched on return', async () => {
+  const app = await openStores();
+  expect(await routesDuring(app, 20 * MINUTE_MS, () => app.setForeground(false))).toEqual([]);
+  expect(await routesDuring(app, 0, () => app.setForeground(true))).toContain('demand');
+  expect(app.summary('frequency', 'milliHz', lastMs(HOUR_MS)).count).toBe(239);
+});
+
+test('a manual refresh acts at once, and another within 30 s says so', async () => {
+  const app = await openStores();
+  const pull = () => app.refreshManually(app.refresh.everything);
+  expect(await routesDuring(app, 29 * SECOND_MS, pull)).toHaveLength(7);
+  expect(await routesDuring(app, SECOND_MS, pull)).toEqual([]);
+  expect(app.toast.store.getState().toast.message).toBe('Just refreshed. Try again in 1 s.');
+  expect(await routesDuring(app, 0, pull)).toContain('gas');
+});
+
+test('a feed has one refresh in flight at most', async () => {
+  const app = await openStores();
+  const held = holdReplies(app.providers, 'frequency');
+  app.refresh.one('frequency');
+  app.refresh.everything();
+  await pass(SECOND_MS);
+  app.refresh.one('frequency');
+  await pass();
+  expect(held).toHaveLength(1);
+});
+
+test('an empty window is widened once, to a day', async () => {
+  const providers = createFakeProviders();
+  const stoppedMs = Date.parse('2026-10-14T12:00Z');
+  providers.grid.frequencyHz = timeMs => (timeMs <= stoppedMs ? 49.9 : 0);
+  const app = await openStores({ providers });
+  expect(app.cache.statusOf('frequency').latest).toEqual({ timeMs: stoppedMs, values: { milliHz: 49900 } });
+  expect(await routesDuring(app, 2 * MINUTE_MS)).toEqual(['frequency']);
+});
+
+describe('offline', () => {
+  test.each([
+    ['no connection', { unreachable: true }],
+    ['silence', () => NEVER],
+  ])('%s from every provider is offline, with no retries until the app comes back', async (_, fault) => {
+    const app = await openStores();
+    app.providers.on('*', fault);
+    app.refresh.everything();
+    await pass(15 * SECOND_MS);
+    expect([isOffline(app), failed(app)]).toEqual([true, []]);
+    expect(await routesDuring(app, HOUR_MS)).toEqual([]);
+    app.providers.heal();
+    app.setForeground(false);
+    app.setForeground(true);
+    await pass();
+    expect([isOffline(app), failed(app)]).toEqual([false, []]);
+  });
+
+  test('HTTP 500 from every provider is seven failures', async () => {
+    const app = await openStores();
+    app.providers.on('*', { status: 500 });
+    await app.refresh.everything();
+    expect([isOffline(app), failed(app)]).toEqual([false, FEED_IDS]);
+  });
+
+  test('the device’s word stops requests, and its return resumes them', async () => {
+    const app = await openStores();
+    expect(await routesDuring(app, HOUR_MS, () => app.setConnected(false))).toEqual([]);
+    expect(await routesDuring(app, 0, () => app.setConnected(true))).toHaveLength(7);
+    expect(isOffline(app)).toBe(false);
+  });
+
+  test('a refresh cut off by the background is made again, and is neither a failure nor offline', async () => {
+    const app = await openStores();
+    await app.settings.change({ refreshMinutes: 0 });
+    app.providers.on('*', () => NEVER);
+    app.refresh.everything();
+    await pass();
+    app.providers.heal();
+    app.setForeground(false);
+    await pass(MINUTE_MS);
+    expect([isOffline(app), failed(app)]).toEqual([false, []]);
+    expect(await routesDuring(app, 0, () => app.setForeground(true))).toContain('frequency');
+  });
+});
+
+describe('revisions', () => {
+  const recent = () => lastMs(5 * MINUTE_MS);
+
+  test('overwrite, but a placeholder or an absent row erases nothing', async () => {
+    const app = await openStores();
+    for (const hertz of [49.6, 0, null]) {
+      app.providers.grid.frequencyHz = () => hertz;
+      await app.refresh.one('frequency');
+      expect(app.summary('frequency', 'milliHz', recent())).toMatchObject({ mean: 49600, count: 19 });
+    }
+  });
+
+  test('a forecast never replaces an actual', async () => {
+    const app = await openStores();
+    const periods = (actual, forecast) => ({
+      json: { data: [{ from: '2026-10-14T17:00Z', intensity: { actual, forecast } }] },
+    });
+    for (const reply of [periods(99, 150), periods(null, 160)]) {
+      app.providers.on('carbon', reply);
+      await app.refresh.one('carbon');
+    }
+    expect(app.cache.statusOf('carbon').latest.values).toEqual({ grams: 99, estimated: 0 });
+    expect(app.summary('carbon', 'grams', recent()).mean).toBe(99);
+  });
+
+  test('a slow old reply fills gaps but does not undo a newer one', async () => {
+    const app = await openStores();
+    app.providers.grid.frequencyHz = () => 50.1;
+    const held = holdReplies(app.providers, 'frequency');
+    const loading = app.history.load('frequency', lastMs(2 * HOUR_MS), { refetch: true });
+    await pass();
+    app.providers.heal();
+    app.providers.grid.frequencyHz = () => 49.9;
+    await app.refresh.one('frequency');
+    held[0].release();
+    await loading;
+    expect(app.cache.statusOf('frequency').latest.values.milliHz).toBe(49900);
+    expect(app.summary('frequency', 'milliHz', recent()).mean).toBe(49900);
+    expect(app.summary('frequency', 'milliHz', lastMs(2 * HOUR_MS))).toMatchObject({
+      count: 479,
+      max: { value: 50100 },
+    });
+  });
+});
+
+test('clearing keeps snapshots and settings, and late replies do not refill the cache', async () => {
+  const app = await openStores();
+  await app.snapshots.save();
+  const { settings, snapshots } = app.storage.contents();
+  const held = holdReplies(app.providers, '*');
+  app.refresh.everything();
+  app.history.load('frequency', lastMs(7 * DAY_MS));
+  await pass();
+  await app.clearCache();
+  held[0].reply.status = 500;
+  for (const { release } of held) release();
+  await pass(MINUTE_MS);
+  expect(held).toHaveLength(9);
+  expect(app.storage.contents()).toEqual({ settings, snapshots });
+  expect(FEED_IDS.filter(id => app.cache.statusOf(id).latest || app.cache.statusOf(id).lastError)).toEqual(
+    [],
+  );
+});

@@ -1,0 +1,166 @@
+import { decodePage } from '../src/stores/cache/format';
+import { FEEDS } from '../src/stores/feeds';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/utils/time';
+import { createMemoryStorage } from './memoryStorage';
+import { lastMs, openStores, pass, withFakeClock } from './openStores';
+
+withFakeClock();
+
+const TODAY = 'cache/frequency/2026-10-14';
+const itemsOf = app => app.snapshots.store.getState().items;
+const setAside = app =>
+  Object.entries(app.storage.contents())
+    .filter(([key]) => key.startsWith('set-aside/'))
+    .map(([, text]) => text);
+
+async function usedApp() {
+  const app = await openStores();
+  await app.settings.change({ demandUnit: 'MW' });
+  await app.snapshots.save();
+  await app.history.load('frequency', lastMs(DAY_MS));
+  await pass();
+  return app;
+}
+
+const DAMAGE = [
+  ['corrupt', text => text.slice(0, -20)],
+  ['empty', () => ''],
+  ['null', () => 'null'],
+  ['of the wrong shape', () => '{"version":1,"items":7,"columns":[],"latest":{},"tiles":{},"rows":1}'],
+  ['of a newer version', text => text.replace('"version":1', '"version":2')],
+];
+
+describe.each(DAMAGE)('a value that is %s', (kind, damage) => {
+  test('in the cache is missing, and is fetched again', async () => {
+    const app = await usedApp();
+    const expected = app.summary('frequency', 'milliHz', lastMs(DAY_MS));
+    const { settings, snapshots } = app.storage.contents();
+    for (const [key, text] of app.storage.values)
+      if (key.startsWith('cache/')) app.storage.values.set(key, damage(text));
+
+    const offline = await app.restart({ connected: false });
+    await offline.cache.load('frequency', lastMs(DAY_MS));
+    expect([
+      offline.cache.statusOf('frequency').latest,
+      offline.summary('frequency', 'milliHz', lastMs(DAY_MS)),
+    ]).toEqual([null, null]);
+    const online = await offline.restart();
+    await online.history.load('frequency', lastMs(DAY_MS));
+    expect(online.summary('frequency', 'milliHz', lastMs(DAY_MS))).toEqual(expected);
+    expect(online.cache.statusOf('generation')).toEqual(app.cache.statusOf('generation'));
+    expect(online.storage.contents()).toMatchObject({ settings, snapshots });
+  });
+
+  test.each(['snapshots', 'settings'])(
+    'in %s is reported, and set aside before anything replaces it',
+    async key => {
+      const app = await usedApp();
+      const damaged = damage(app.storage.values.get(key));
+      app.storage.values.set(key, damaged);
+      const reopened = await app.restart();
+      expect(reopened[key].store.getState().problem).toBe(kind.includes('newer') ? 'newer' : 'damaged');
+      await reopened.snapshots.save();
+      expect(setAside(reopened)).toEqual([damaged]);
+      expect((await reopened.restart())[key].store.getState().problem).toBeNull();
+    },
+  );
+});
+
+test.each(['"50000"', '0', '99999', '50000.5', 'true', '{}', '[]'])(
+  'a day holding %s is refused whole',
+  async value => {
+    const text = (await usedApp()).storage.values.get(TODAY);
+    const decode = stored => decodePage(FEEDS.frequency, Date.parse('2026-10-14'), stored);
+    expect(decode(text)).not.toBeNull();
+    expect(decode(text.replace(/,(49|50)\d{3},/, `,${value},`))).toBeNull();
+  },
+);
+
+test('the good snapshots beside a damaged one still open', async () => {
+  const app = await usedApp();
+  const stored = JSON.parse(app.storage.values.get('snapshots'));
+  const text = JSON.stringify({
+    ...stored,
+    items: [{ ...stored.items[0], id: 'bad', carbonG: 'high' }, null, ...stored.items],
+  });
+  app.storage.values.set('snapshots', text);
+  const reopened = await app.restart();
+  expect(itemsOf(reopened)).toEqual(stored.items);
+  await reopened.snapshots.remove(stored.items[0].id);
+  expect(setAside(reopened)).toEqual([text]);
+});
+
+test('after a failed read nothing of the user’s is overwritten, and it returns when reads work', async () => {
+  const app = await usedApp();
+  const { settings, snapshots } = app.storage.contents();
+  app.storage.failReads = true;
+  const blind = await app.restart();
+  expect(blind.cache.statusOf('frequency').latest).toEqual(app.cache.statusOf('frequency').latest);
+  expect([blind.snapshots.store.getState().problem, blind.cache.store.getState().storageProblem]).toEqual([
+    'read',
+    'read',
+  ]);
+  await expect(blind.snapshots.save()).rejects.toThrow();
+  expect(blind.storage.contents()).toMatchObject({ settings, snapshots });
+
+  app.storage.failReads = false;
+  await blind.snapshots.save();
+  await blind.settings.change({ refreshMinutes: 15 });
+  expect(itemsOf(blind)).toHaveLength(2);
+  expect(blind.settings.store.getState()).toMatchObject({
+    demandUnit: 'MW',
+    refreshMinutes: 15,
+    problem: null,
+  });
+});
+
+test('on a full disk fresh values still show, and are saved once there is room', async () => {
+  const app = await usedApp();
+  const before = app.storage.contents();
+  app.storage.failWrites = true;
+  await pass(10 * MINUTE_MS);
+  expect(Date.now() - app.cache.statusOf('frequency').latest.timeMs).toBeLessThan(3 * MINUTE_MS);
+  expect(app.cache.store.getState().storageProblem).toBe('write');
+  await expect(app.snapshots.save()).rejects.toThrow();
+  await expect(app.snapshots.remove(itemsOf(app)[0].id)).rejects.toThrow();
+  await app.settings.change({ refreshMinutes: 30 });
+  expect(app.toast.store.getState().toast.message).toMatch(/Settings not saved.*storage is full/);
+  expect([itemsOf(app).length, app.storage.contents()]).toEqual([1, before]);
+
+  app.storage.failWrites = false;
+  await app.refresh.one('gas');
+  const reopened = await app.restart({ connected: false });
+  await reopened.cache.load('frequency', lastMs(HOUR_MS));
+  expect(app.cache.store.getState().storageProblem).toBeNull();
+  expect(reopened.summary('frequency', 'milliHz', lastMs(HOUR_MS))).toEqual(
+    app.summary('frequency', 'milliHz', lastMs(HOUR_MS)),
+  );
+});
+
+test('killed between any two writes, the app reopens with whole snapshots and completes its history', async () => {
+  const storage = createMemoryStorage();
+  const moments = [];
+  const app = await openStores({ storage });
+  await app.snapshots.save();
+  const [first] = itemsOf(app);
+  storage.onChange = () => moments.push(storage.contents());
+  await app.history.load('frequency', lastMs(DAY_MS));
+  await pass(5 * MINUTE_MS);
+  await app.snapshots.save();
+  await app.settings.change({ demandUnit: 'MW' });
+  const expected = app.summary('frequency', 'milliHz', lastMs(DAY_MS));
+  await app.clearCache();
+  app.setForeground(false);
+
+  expect(moments.length).toBeGreaterThan(6);
+  for (const contents of moments) {
+    const reopened = await openStores({ storage: createMemoryStorage(contents) });
+    await reopened.history.load('frequency', lastMs(DAY_MS));
+    expect(reopened.summary('frequency', 'milliHz', lastMs(DAY_MS))).toEqual(expected);
+    expect(itemsOf(reopened).at(-1)).toEqual(first);
+    expect([reopened.snapshots, reopened.settings].map(saved => saved.store.getState().problem)).toEqual([
+      null,
+      null,
+    ]);
+  }
+});
