@@ -130,7 +130,9 @@ function clippedWords() {
       range.setStart(node, word.index);
       range.setEnd(node, word.index + word[0].length);
       const boxes = [...range.getClientRects()].filter(box => box.width > 0);
-      const limit = Math.min(innerWidth, element.getBoundingClientRect().right + 1);
+      const panel = element.parentElement.getBoundingClientRect();
+      // The last time label may hang into its panel's padding.
+      const limit = Math.min(innerWidth, panel.right + 9);
       if (boxes.length > 1 || boxes.some(box => box.left < 0 || box.right > limit)) found.push(word[0]);
     }
   }

@@ -73,9 +73,8 @@ describe.each(Object.keys(VERSIONS))('%s GridFeed', version => {
       [{ status: 500 }, { kind: 'http', status: 500, replied: true }],
       [{ delayMs: 16000 }, { kind: 'timeout', replied: false }],
     ])('rejects %j with %j', async (fault, expected) => {
-      const outcome = VERSIONS[version](fault)
-        [method](argument)
-        .catch(error => error);
+      const feed = VERSIONS[version](fault);
+      const outcome = feed[method](argument).catch(error => error);
       await pass(15000);
       expect(await outcome).toBeInstanceOf(FeedError);
       expect(await outcome).toMatchObject(expected);

@@ -5,7 +5,7 @@ import { Row, Swatch, TableRow } from './layout';
 import { Text, useTypeStyle } from './Text';
 import { useColors } from './theme';
 
-export function MixLine({ name, color, outputMW, percent, variant = 'body' }) {
+export function MixLine({ name, color, outputMW, percent, variant = 'cell' }) {
   const percentWidth = useTypeStyle(variant).fontSize * 3.8;
   return (
     <TableRow>

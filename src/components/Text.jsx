@@ -17,5 +17,5 @@ export function useTypeStyle(variant) {
 export function Text({ variant = 'body', tone = 'ink', style, ...props }) {
   const typeStyle = useTypeStyle(variant);
   const color = useColors()[tone];
-  return <NativeText allowFontScaling={false} style={[typeStyle, { color }, style]} {...props} />;
+  return <NativeText allowFontScaling={false} style={[typeStyle, { color, maxWidth: '100%' }, style]} {...props} />;
 }

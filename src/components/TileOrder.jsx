@@ -30,7 +30,7 @@ export function TileOrder({ tiles, onMove, onShow }) {
           <Icon name="drag-horizontal-variant" size={24} tone="muted" />
         </View>
       </Sortable.Handle>
-      <Text tone={visible ? 'ink' : 'muted'} style={styles.title}>
+      <Text variant="cell" tone={visible ? 'ink' : 'muted'} style={styles.title}>
         {title}
       </Text>
       <Switch

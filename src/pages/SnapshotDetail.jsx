@@ -20,7 +20,7 @@ function Contents({ snapshot }) {
       <Panel title={`Saved ${formatDateTime(savedMs)}`}>
         {METRICS.map(metric => (
           <TableRow key={metric.field} testID={`saved-${metric.feedId}`}>
-            <Text variant="small" style={styles.name}>
+            <Text variant="cell" style={styles.name}>
               {metric.name}
             </Text>
             <MetricValue

@@ -36,18 +36,17 @@ export function BandShading({ plot, statuses = ['alert', 'abnormal'], color }) {
 
 export function ReferenceLines({ plot: { left, right, y } }) {
   const colors = useColors();
-  return [...NORMAL_MILLIHZ, NOMINAL_MILLIHZ].map(milliHz => (
-    <Line
-      key={milliHz}
-      x1={left}
-      x2={right}
-      y1={y.at(milliHz)}
-      y2={y.at(milliHz)}
-      stroke={milliHz === NOMINAL_MILLIHZ ? colors.ink : colors.alert}
-      strokeOpacity={0.6}
-      strokeDasharray={milliHz === NOMINAL_MILLIHZ ? undefined : '4 3'}
-    />
-  ));
+  const across = milliHz => ({ x1: left, x2: right, y1: y.at(milliHz), y2: y.at(milliHz) });
+  return (
+    <>
+      {NORMAL_MILLIHZ.map(milliHz => (
+        <Line key={milliHz} {...across(milliHz)} stroke={colors.alert} strokeOpacity={0.7} strokeDasharray="4 3" />
+      ))}
+      {/* Two inks, so that it shows on bare paper and on a dense trace alike. */}
+      <Line {...across(NOMINAL_MILLIHZ)} stroke={colors.panel} />
+      <Line {...across(NOMINAL_MILLIHZ)} stroke={colors.ink} strokeDasharray="4 3" />
+    </>
+  );
 }
 
 /** The trace, changing ink where it leaves the Normal band. */
