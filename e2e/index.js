@@ -95,6 +95,12 @@ scenario(
   {},
   async (phone, page) => {
     await phone.byId('tab-settings').tap();
+    // The rows become draggable a moment after they show.
+    await page
+      .locator(
+        '[style*="touch-action"] [data-testid=drag-gas], [style*="touch-action"][data-testid=drag-gas]',
+      )
+      .waitFor();
     await page.getByLabel('Show Wholesale price').tap();
     const [top, bottom] = await Promise.all(
       ['drag-demand', 'drag-gas'].map(id => phone.byId(id).boundingBox()),

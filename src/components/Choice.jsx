@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { SPACE, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 /** One of a few `options`, each `{value, label, spoken?, testID?}`. */
-export function Choice({ label, options, value, onChange }) {
+export const Choice = memo(function Choice({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -29,7 +30,7 @@ export function Choice({ label, options, value, onChange }) {
       })}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, padding: 1, backgroundColor: colors.rule },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sharePct, SOURCES } from '../utils/mix';
 import { formatQuantity, MEGAWATTS, PERCENT } from '../utils/units';
@@ -23,11 +24,11 @@ export function MixLine({ name, color, outputMW, percent, variant = 'cell' }) {
   );
 }
 
-export function MixTable({ mix }) {
+export const MixTable = memo(function MixTable({ mix }) {
   const colors = useColors();
   return SOURCES.map(({ id, name }) => (
     <MixLine key={id} name={name} color={colors.sources[id]} outputMW={mix[id]} percent={sharePct(mix, id)} />
   ));
-}
+});
 
 const styles = StyleSheet.create({ numbers: { marginLeft: 'auto' }, percent: { alignItems: 'flex-end' } });

@@ -1,6 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { useTextScale } from './textScale';
-import { TYPE, useColors } from './theme';
+import { TYPE, useColors, useTextScale } from './theme';
 
 /** Text is scaled here and not by the platform, so that charts know how much room their labels take. */
 export function useTypeStyle(variant) {
@@ -17,5 +16,7 @@ export function useTypeStyle(variant) {
 export function Text({ variant = 'body', tone = 'ink', style, ...props }) {
   const typeStyle = useTypeStyle(variant);
   const color = useColors()[tone];
-  return <NativeText allowFontScaling={false} style={[typeStyle, { color, maxWidth: '100%' }, style]} {...props} />;
+  return (
+    <NativeText allowFontScaling={false} style={[typeStyle, { color, maxWidth: '100%' }, style]} {...props} />
+  );
 }

@@ -1,3 +1,4 @@
+import { Fragment, useDeferredValue } from 'react';
 import { Switch, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Icon } from './Icon';
@@ -13,10 +14,13 @@ const MOVES = [
 export function TileOrder({ tiles, onMove, onShow }) {
   const styles = useStyles();
   const colors = useColors();
+  // The drag list is slow to set up, so the same rows show without it first.
+  const draggable = useDeferredValue(true, false);
+  const Handle = draggable ? Sortable.Handle : Fragment;
 
   const renderItem = ({ item: { tileId, title, visible }, index }) => (
-    <View style={styles.row}>
-      <Sortable.Handle>
+    <View key={tileId} style={styles.row}>
+      <Handle>
         <View
           accessible
           testID={`drag-${tileId}`}
@@ -29,7 +33,7 @@ export function TileOrder({ tiles, onMove, onShow }) {
         >
           <Icon name="drag-horizontal-variant" size={24} tone="muted" />
         </View>
-      </Sortable.Handle>
+      </Handle>
       <Text variant="cell" tone={visible ? 'ink' : 'muted'} style={styles.title}>
         {title}
       </Text>
@@ -44,6 +48,7 @@ export function TileOrder({ tiles, onMove, onShow }) {
     </View>
   );
 
+  if (!draggable) return <View>{tiles.map((item, index) => renderItem({ item, index }))}</View>;
   return (
     <Sortable.Grid
       customHandle

@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 export const PALETTES = {
   light: {
@@ -86,7 +87,12 @@ export const TYPE = {
   tab: { fontSize: 11, lineHeight: 14, fontWeight: '600', maxScale: 1.2 },
 };
 
-export const useIsDark = () => useColorScheme() === 'dark';
+/** The system's settings, `{dark, textScale}`, from ThemeRoot. */
+export const AppearanceContext = createContext(null);
+
+export const useIsDark = () => useContext(AppearanceContext).dark;
+
+export const useTextScale = () => useContext(AppearanceContext).textScale;
 
 export const useColors = () => PALETTES[useIsDark() ? 'dark' : 'light'];
 

@@ -42,29 +42,35 @@ function StaleReason() {
   return reason && <Text variant="small">{reason}</Text>;
 }
 
+// Fixed elements, which React skips each time a day of history lands.
+const STALE_REASON = <StaleReason />;
+const EXPLANATION = (
+  <Panel title="What this means">
+    <Text>
+      Frequency shows the grid’s balance. It falls when demand exceeds generation and rises when generation
+      exceeds demand.
+    </Text>
+    <Text>
+      Normal is 49.8 to 50.2 Hz, where the operator aims to hold it. Alert runs from there to the statutory
+      limits of 49.5 and 50.5 Hz. It happens routinely, and is this app’s word, not an official warning.
+      Abnormal is anything beyond.
+    </Text>
+    <Text>
+      At 48.8 Hz some demand is disconnected automatically, as on 9 August 2019. Readings are 15 seconds
+      apart, so the true extreme can fall between two of them.
+    </Text>
+  </Panel>
+);
+
 export function FrequencyDetail() {
   const view = useRangeView('frequency', 'milliHz');
   return (
-    <DetailScreen feedId="frequency" aside={<StaleReason />} refetchHistory={view.refetch}>
+    <DetailScreen feedId="frequency" aside={STALE_REASON} refetchHistory={view.refetch}>
       <RangePanel view={view} measure={MEASURE} />
       {view.summary && (
         <BandTimes secondsByStatus={secondsByStatus(view.summary)} partial={view.missingMs > 0} />
       )}
-      <Panel title="What this means">
-        <Text>
-          Frequency shows the grid’s balance. It falls when demand exceeds generation and rises when
-          generation exceeds demand.
-        </Text>
-        <Text>
-          Normal is 49.8 to 50.2 Hz, where the operator aims to hold it. Alert runs from there to the
-          statutory limits of 49.5 and 50.5 Hz. It happens routinely, and is this app’s word, not an official
-          warning. Abnormal is anything beyond.
-        </Text>
-        <Text>
-          At 48.8 Hz some demand is disconnected automatically, as on 9 August 2019. Readings are 15 seconds
-          apart, so the true extreme can fall between two of them.
-        </Text>
-      </Panel>
+      {EXPLANATION}
     </DetailScreen>
   );
 }

@@ -83,6 +83,8 @@ export function Snapshots({ navigation }) {
       <FlatList
         data={items}
         windowSize={5}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
         contentContainerStyle={styles.content}
         renderItem={({ item }) => (
           <ListItem snapshot={item} onOpen={onOpen} onRename={setRenaming} onDelete={onDelete} />

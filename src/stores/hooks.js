@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { isStale } from '../utils/freshness';
 import { floorTo, HOUR_MS } from '../utils/time';
 
@@ -28,7 +29,9 @@ export const useToday = () => useNow(HOUR_MS);
 
 /** A feed's newest row and how far to trust it. Offline is one banner, so it hides the feed's own error. */
 export function useFeed(feedId) {
-  const { latest, lastSuccessMs, lastError } = useCache(state => state.status[feedId]);
+  const [latest, lastSuccessMs, lastError] = useCache(
+    useShallow(({ status: { [feedId]: feed } }) => [feed.latest, feed.lastSuccessMs, feed.lastError]),
+  );
   const offline = useRefresh(state => state.offline);
   const loading = useRefresh(state => state.loadingIds.includes(feedId));
   const stale = useClock(state => latest !== null && isStale(feedId, latest.timeMs, state.nowMs));

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { totalMs } from '../utils/spans';
 import { CLOCK_SLACK_MS, MINUTE_MS } from '../utils/time';
 import { missingSpans } from './cache/coverage';
-import { rowsIn, seriesOf } from './cache/pages';
+import { pagesIn, rowsIn, seriesOf } from './cache/pages';
 import { FEEDS } from './feeds';
 import { useCache, useClock, useHistory, useNow, useRefresh, useServices } from './hooks';
 
@@ -24,15 +25,23 @@ export function useRollingRange(feedId, lengthMs) {
   return useMemo(() => ({ fromMs: toMs - lengthMs, toMs }), [toMs, lengthMs]);
 }
 
-const usePages = feedId => useCache(state => state.pages[feedId]);
+/** Only the range's pages, so that history landing for another screen redraws nothing here. */
+const usePages = (feedId, range) =>
+  useCache(
+    useShallow(state =>
+      Object.fromEntries(
+        pagesIn(FEEDS[feedId], state.pages[feedId], range).map(page => [page.startMs, page]),
+      ),
+    ),
+  );
 
 export function useSeries(feedId, column, range) {
-  const pages = usePages(feedId);
+  const pages = usePages(feedId, range);
   return useMemo(() => seriesOf(FEEDS[feedId], pages, range, column), [feedId, pages, range, column]);
 }
 
 export function useRows(feedId, range) {
-  const pages = usePages(feedId);
+  const pages = usePages(feedId, range);
   return useMemo(() => rowsIn(FEEDS[feedId], pages, range), [feedId, pages, range]);
 }
 
@@ -53,7 +62,7 @@ export function useRangeHistory(feedId, lengthMs, focused) {
   const active = useClock(state => state.foreground) && focused;
   const offline = useRefresh(state => state.offline);
   const { loading, error } = useHistory(state => state[feedId]);
-  const pages = usePages(feedId);
+  const pages = usePages(feedId, range);
   const status = useCache(state => state.status[feedId]);
 
   const load = useMemo(
@@ -61,7 +70,8 @@ export function useRangeHistory(feedId, lengthMs, focused) {
     [history, clock, feedId, lengthMs],
   );
 
-  useEffect(() => {
+  // Before paint, or the first frame would call the range partly loaded.
+  useLayoutEffect(() => {
     if (!active) return undefined;
     load({ cachedOnly: offline });
     // A refresh after a pause leaves a hole behind it. After a failure, only Retry asks again.

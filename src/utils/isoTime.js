@@ -1,3 +1,5 @@
+import { DAY_MS, floorTo, SECOND_MS } from './time';
+
 const USUAL = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\dZ$/;
 const ANY = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))?(?:Z|([+-]\d\d):?(\d\d)?)?$/i;
 
@@ -24,5 +26,16 @@ export function parseDate(text) {
   return !Number.isNaN(timeMs) && isoDate(timeMs) === date ? timeMs : NaN;
 }
 
-export const isoInstant = timeMs => `${new Date(timeMs).toISOString().slice(0, 19)}Z`;
 export const isoDate = timeMs => new Date(timeMs).toISOString().slice(0, 10);
+
+const TWO_DIGITS = Array.from({ length: 60 }, (_, n) => String(n).padStart(2, '0'));
+let lastDay = { startMs: NaN, date: '' };
+
+/** To the second. The date is reused, because `toISOString` for every reading was the largest cost of loading a day. */
+export function isoInstant(timeMs) {
+  const startMs = floorTo(timeMs, DAY_MS);
+  if (startMs !== lastDay.startMs) lastDay = { startMs, date: isoDate(startMs) };
+  const seconds = Math.floor((timeMs - startMs) / SECOND_MS);
+  const minutes = Math.floor(seconds / 60);
+  return `${lastDay.date}T${TWO_DIGITS[Math.floor(minutes / 60)]}:${TWO_DIGITS[minutes % 60]}:${TWO_DIGITS[seconds % 60]}Z`;
+}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formatAge, formatClock, formatDuration, formatMoment } from './formatTime';
-import { parseDate, parseInstant } from './isoTime';
+import { isoInstant, parseDate, parseInstant } from './isoTime';
 import { DAY_MS, HOUR_MS, stepsIn } from './time';
 import { ukClock, ukDate, ukDayRange } from './ukTime';
 
@@ -91,3 +91,12 @@ test.each([null, 5, '', '14/10/2026 17:00', 'Oct 14 2026', '2026-13-01T00:00:00Z
     expect([parseInstant(text), parseDate(text)]).toEqual([NaN, NaN]);
   },
 );
+
+test('isoInstant equals toISOString to the second', () => {
+  fc.assert(
+    fc.property(anyTime, fc.nat(DAY_MS), (timeMs, laterMs) => {
+      for (const ms of [timeMs, timeMs + laterMs])
+        expect(isoInstant(ms)).toBe(new Date(ms).toISOString().replace(/\.\d+/, ''));
+    }),
+  );
+});

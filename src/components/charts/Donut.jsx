@@ -1,11 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { sharePct, SOURCES } from '../../utils/mix';
 import { formatQuantity, PERCENT } from '../../utils/units';
 import { Row, Swatch } from '../layout';
 import { Text } from '../Text';
-import { useTextScale } from '../textScale';
-import { SPACE, useColors } from '../theme';
+import { SPACE, useColors, useTextScale } from '../theme';
 
 const SIZE_PX = 124;
 const RING_PX = 22;
@@ -17,7 +17,7 @@ export const describeMix = mix =>
   SOURCES.map(({ id, name }) => `${name} ${formatQuantity(sharePct(mix, id), PERCENT)}`).join(', ');
 
 /** The mix as a ring, clockwise from the top, beside each source's share. */
-export function Donut({ mix, muted = false }) {
+export const Donut = memo(function Donut({ mix, muted = false }) {
   const colors = useColors();
   const legendPx = 120 * useTextScale();
   const shares = SOURCES.map(({ id }) => sharePct(mix, id));
@@ -57,7 +57,7 @@ export function Donut({ mix, muted = false }) {
       </View>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   donut: { columnGap: SPACE.l, justifyContent: 'center', paddingTop: SPACE.xs },

@@ -40,7 +40,13 @@ export function ReferenceLines({ plot: { left, right, y } }) {
   return (
     <>
       {NORMAL_MILLIHZ.map(milliHz => (
-        <Line key={milliHz} {...across(milliHz)} stroke={colors.alert} strokeOpacity={0.7} strokeDasharray="4 3" />
+        <Line
+          key={milliHz}
+          {...across(milliHz)}
+          stroke={colors.alert}
+          strokeOpacity={0.7}
+          strokeDasharray="4 3"
+        />
       ))}
       {/* Two inks, so that it shows on bare paper and on a dense trace alike. */}
       <Line {...across(NOMINAL_MILLIHZ)} stroke={colors.panel} />
@@ -53,8 +59,9 @@ export function ReferenceLines({ plot: { left, right, y } }) {
 export function BandedTrace({ plot, columns, widthPx }) {
   const colors = useColors();
   const id = `bands${useId().replace(/\W/g, '')}`;
+  // No two stops share an offset, so their order cannot be changed by sorting.
   const stops = bandsInView(plot).flatMap(({ status, topPx, bottomPx }) =>
-    [topPx, bottomPx].map(px => ({
+    [topPx + 0.01, bottomPx].map(px => ({
       offset: px / plot.bottom,
       color: colors[status === 'normal' ? 'pen' : status],
     })),

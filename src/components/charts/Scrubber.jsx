@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { columnIndexAt } from '../../utils/chart/columns';
@@ -37,24 +37,34 @@ function Cursor({ plot, columns, index, lines: [time, ...readings] }) {
   );
 }
 
-/**
- * Reads out the column under the finger over `children`, which it never draws again. `readColumn(index)` gives
- * the lines to show. A drag that starts upwards or downwards is left to the page, and the touch area starts
- * clear of the edge that the back swipe uses.
- */
-export function Scrubber({ plot, columns, readColumn, caption, children }) {
+/** A drag that starts upwards or downwards is left to the page. */
+function TouchArea({ onMove, onEnd }) {
   const styles = useStyles();
-  const [timeMs, setTimeMs] = useState(null);
-  const follow = event => setTimeMs(plot.x.invert(plot.left + event.x));
   const pan = usePanGesture({
     testID: 'scrub',
     disableReanimated: true,
     activeOffsetX: [-6, 6],
     failOffsetY: [-12, 12],
-    onBegin: follow,
-    onUpdate: follow,
-    onFinalize: () => setTimeMs(null),
+    onBegin: event => onMove(event.x),
+    onUpdate: event => onMove(event.x),
+    onFinalize: onEnd,
   });
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View testID="chart-touch" collapsable={false} style={styles.fill} />
+    </GestureDetector>
+  );
+}
+
+/**
+ * Reads out the column under the finger over `children`, which it never draws again. `readColumn(index)` gives
+ * the lines to show. The touch area starts clear of the edge that the back swipe uses.
+ */
+export function Scrubber({ plot, columns, readColumn, caption, children }) {
+  const styles = useStyles();
+  const [timeMs, setTimeMs] = useState(null);
+  // Setting up the first gesture is slow, so it waits until the chart is on screen.
+  const touchable = useDeferredValue(true, false);
   const index = timeMs === null ? null : columnIndexAt(columns, timeMs);
 
   return (
@@ -70,9 +80,12 @@ export function Scrubber({ plot, columns, readColumn, caption, children }) {
         {children}
         {index !== null && <Cursor plot={plot} columns={columns} index={index} lines={readColumn(index)} />}
         <View style={[styles.touchArea, { left: plot.left, height: plot.bottom }]}>
-          <GestureDetector gesture={pan} touchAction="pan-y">
-            <View testID="chart-touch" collapsable={false} style={styles.fill} />
-          </GestureDetector>
+          {touchable && (
+            <TouchArea
+              onMove={xPx => setTimeMs(plot.x.invert(plot.left + xPx))}
+              onEnd={() => setTimeMs(null)}
+            />
+          )}
         </View>
       </View>
     </>

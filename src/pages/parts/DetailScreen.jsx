@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { IconButton } from '../../components/Button';
 import { Panel } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -8,7 +9,7 @@ import { TILES } from '../tiles';
 import { CacheBanner } from './CacheBanner';
 import { useHeadline } from './useHeadline';
 
-function Newest({ feedId, children }) {
+const Newest = memo(function Newest({ feedId, children }) {
   const { refresh } = useServices();
   const { view, latest, error, offline } = useHeadline(feedId);
   return (
@@ -34,7 +35,7 @@ function Newest({ feedId, children }) {
       </Panel>
     </>
   );
-}
+});
 
 /** What every detail shares: the newest value with `aside` under it, the feed's state, and refreshing. */
 export function DetailScreen({ feedId, aside, refetchHistory, children }) {

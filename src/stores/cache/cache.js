@@ -15,6 +15,9 @@ import { blankPage, pageStartsIn, upsertPage } from './pages';
 import { BLANK_STATUS, newerLatest, recordAsked } from './status';
 import { createWriter } from './writer';
 
+/** Keeps each spell of parsing short enough not to hold up a touch. */
+const PAGES_PER_READ = 8;
+
 const blankState = () => ({
   status: byFeed(() => BLANK_STATUS),
   pages: byFeed(() => ({})),
@@ -68,15 +71,18 @@ export function createCache({ storage, gridFeed, now }) {
   }
 
   async function readPages(feed, starts) {
-    const texts = await read(starts.map(startMs => pageKey(feed.id, startMs)));
+    const pages = [];
+    for (let i = 0; i < starts.length; i += PAGES_PER_READ) {
+      const batch = starts.slice(i, i + PAGES_PER_READ);
+      const texts = await read(batch.map(startMs => pageKey(feed.id, startMs)));
+      if (!texts) break;
+      for (const startMs of batch) {
+        pages.push(decodePage(feed, startMs, texts[pageKey(feed.id, startMs)]) ?? blankPage(feed, startMs));
+      }
+    }
     for (const startMs of starts) pageReads.delete(pageKey(feed.id, startMs));
-    if (!texts) return;
-    const decoded = starts
-      .filter(startMs => !pagesOf(feed.id)[startMs])
-      .map(
-        startMs => decodePage(feed, startMs, texts[pageKey(feed.id, startMs)]) ?? blankPage(feed, startMs),
-      );
-    update(feed.id, null, decoded);
+    const unknown = pages.filter(page => !pagesOf(feed.id)[page.startMs]);
+    update(feed.id, null, cleared ? unknown.map(page => blankPage(feed, page.startMs)) : unknown);
   }
 
   /** Brings the range's pages into memory, each parsed once. Never rejects. */
