@@ -14,7 +14,11 @@ export function LoadProgress({ period, missingMs, loading, error, offline, retry
     return (
       <Notice
         icon="progress-download"
-        message={`Partly loaded: ${loaded}. The figures cover only that part.`}
+        message={
+          missingMs >= period.lengthMs
+            ? 'This range is not loaded.'
+            : `Partly loaded: ${loaded}. The figures cover only that part.`
+        }
         detail={offline ? 'You are offline.' : error}
         onRetry={retry}
       />

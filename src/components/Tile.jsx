@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { SPACE, themedStyles, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-export const UNAVAILABLE = 'Unavailable – tap to retry';
+const UNAVAILABLE = 'Unavailable – tap to retry';
 
 /** The body opens the detail and is read out as `sentence`. With `error` the tile is grey and its message retries. */
 export function Tile({ testID, title, icon, sentence, loading, error, onOpen, onRetry, children }) {

@@ -33,6 +33,7 @@ test('the tile is one sentence, and keeps a dip that has ended', async () => {
   await openApp({ grid: { frequencyHz: oneDip } });
   const sentence = 'Frequency: 50.000 Hz, Normal, as of 18:00:30; last hour 49.400 to 50.000 Hz.';
   expect(within(screen.getByLabelText(sentence)).getByTestId('trace-line').props.d).toBeTruthy();
+  expect(textOf('tile-frequency')).toContain('17:00 Low 49.400 Hz 18:00');
 });
 
 test('the tile’s age ticks, and it turns stale at 301 s with no fetch', async () => {
@@ -178,7 +179,7 @@ test('pulling down refetches the range and brings in an old revision', async () 
 test('a finger reads the column under it; neither that nor a clock tick rebuilds a path', async () => {
   await openDetail({ grid: { frequencyHz: timeMs => (timeMs === TEATIME_MS - 15000 ? 49.6 : 50) } });
   await fireEvent(screen.getByTestId('chart'), 'layout', { nativeEvent: { layout: { width: 394 } } });
-  // That leaves 352 px for 24 hours, so 176 px is 12 hours ago.
+  // That leaves a plot 352 px wide, whose middle is 12 hours ago.
   linePath.mockClear();
   const finger = createGestureController('scrub');
   await act(() => finger.begin({ x: 176 }));

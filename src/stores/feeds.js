@@ -7,7 +7,7 @@ import { DAY_MS, HALF_HOUR_MS, HOUR_MS, MINUTE_MS } from '../utils/time';
 import { ukDatesIn } from '../utils/ukTime';
 
 /** A year, the 90-day chart and the three-day fallback. */
-export const GAS_DAYS = 460;
+const GAS_DAYS = 460;
 const FLAG = [0, 1];
 
 const rowsOf = valuesOf => records =>

@@ -14,7 +14,7 @@ function rangeAround(feedId, timeMs) {
   return { fromMs: startMs, toMs: startMs };
 }
 
-export const conditionsAt = (pages, timeMs) =>
+const conditionsAt = (pages, timeMs) =>
   toConditions(feedId =>
     rowsIn(FEEDS[feedId], pages[feedId], rangeAround(feedId, timeMs)).reduce(
       (best, row) => (best && Math.abs(best.timeMs - timeMs) <= Math.abs(row.timeMs - timeMs) ? best : row),

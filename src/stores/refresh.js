@@ -3,7 +3,7 @@ import { CLOCK_SLACK_MS, isWithin, SECOND_MS } from '../utils/time';
 import { unsettledSpans } from './cache/coverage';
 import { FEED_IDS, FEEDS } from './feeds';
 
-export const MANUAL_LIMIT_MS = 30 * SECOND_MS;
+const MANUAL_LIMIT_MS = 30 * SECOND_MS;
 
 /** Fetches each feed's newest data, and works out whether the app is offline. */
 export function createRefresh({ cache, now }) {

@@ -18,6 +18,7 @@ export function Ring({ xPx, yPx }) {
 
 /** Rings the highest and lowest readings. Their labels go above and below, where the trace cannot be. */
 export function Extremes({ plot, columns, summary, describe }) {
+  const { panel } = useColors();
   const marks = summary.min.timeMs === summary.max.timeMs ? ['max'] : ['max', 'min'];
   return marks.map(which => {
     const extreme = summary[which];
@@ -30,6 +31,7 @@ export function Extremes({ plot, columns, summary, describe }) {
         <Ring xPx={xPx} yPx={yPx} />
         <AxisLabel
           tone="ink"
+          style={{ backgroundColor: panel }}
           leftPx={Math.min(Math.max(xPx - widthPx / 2, plot.left + 2), plot.right - widthPx - 2)}
           topPx={which === 'max' ? yPx - RING_PX / 2 - plot.linePx - 2 : yPx + RING_PX / 2 + 2}
           widthPx={widthPx}

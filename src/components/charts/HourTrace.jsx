@@ -6,15 +6,22 @@ import { linearScale } from '../../utils/chart/scale';
 import { frequencyAxis } from '../../utils/chart/valueAxis';
 import { formatClock } from '../../utils/formatTime';
 import { NOMINAL_MILLIHZ, NORMAL_MILLIHZ } from '../../utils/frequency';
+import { formatQuantity, HERTZ } from '../../utils/units';
 import { Row } from '../layout';
 import { Text } from '../Text';
-import { useColors } from '../theme';
+import { SPACE, useColors } from '../theme';
 import { BandedTrace, BandShading } from './FrequencyMarks';
 import { AxisLabel, useAxisMetrics, useChartWidth } from './Plot';
 import { Trace } from './Trace';
 
 const HEIGHT_PX = 72;
 const PAD_PX = 8;
+
+/** Gives the depth of any excursion, since the trace has no scale beyond the band. */
+function caption({ min, max }) {
+  if (min.value < NORMAL_MILLIHZ[0]) return `Low ${formatQuantity(min.value, HERTZ)}`;
+  return max.value > NORMAL_MILLIHZ[1] ? `High ${formatQuantity(max.value, HERTZ)}` : 'Last hour';
+}
 
 /** The last hour against the Normal band, so that a dip which has ended is still seen. */
 export const HourTrace = memo(function HourTrace({ series, range, summary, muted }) {
@@ -23,7 +30,7 @@ export const HourTrace = memo(function HourTrace({ series, range, summary, muted
   const { characterPx, linePx } = useAxisMetrics();
   const left = Math.ceil(4 * characterPx) + 6;
   const x = linearScale([range.fromMs, range.toMs], [left, widthPx - 2]);
-  const y = linearScale(frequencyAxis(summary?.min.value, summary?.max.value).domain, [
+  const y = linearScale(frequencyAxis(summary.min.value, summary.max.value).domain, [
     HEIGHT_PX - PAD_PX,
     PAD_PX,
   ]);
@@ -55,7 +62,7 @@ export const HourTrace = memo(function HourTrace({ series, range, summary, muted
         </AxisLabel>
       </View>
       <Row spread style={{ paddingLeft: left }}>
-        {[formatClock(range.fromMs), 'Last hour', formatClock(range.toMs)].map(label => (
+        {[formatClock(range.fromMs), caption(summary), formatClock(range.toMs)].map(label => (
           <Text key={label} variant="axis" tone="muted">
             {label}
           </Text>
@@ -65,4 +72,7 @@ export const HourTrace = memo(function HourTrace({ series, range, summary, muted
   );
 });
 
-const styles = StyleSheet.create({ paper: { height: HEIGHT_PX }, svg: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  paper: { height: HEIGHT_PX, marginTop: SPACE.xs },
+  svg: { position: 'absolute' },
+});

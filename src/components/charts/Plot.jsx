@@ -8,6 +8,8 @@ import { Text, useTypeStyle } from '../Text';
 import { SPACE, useColors } from '../theme';
 
 const TIME_LABEL_CHARACTERS = 6;
+/** Keeps a dip that has only just happened off the frame. */
+const EDGE_PX = 6;
 const PANEL_INSETS_PX = 4 * SPACE.m + 2;
 
 /** The width to draw at, first guessed from the window so that the first frame has a chart. */
@@ -37,7 +39,7 @@ export function usePlot({ range, axis, widthPx, heightPx, padPx }) {
     const left =
       Math.ceil(characterPx * axis.ticks.reduce((most, tick) => Math.max(most, tick.label.length), 0)) + 6;
     const right = widthPx - 1;
-    const x = linearScale([range.fromMs, range.toMs], [left, right]);
+    const x = linearScale([range.fromMs, range.toMs], [left + EDGE_PX, right - EDGE_PX]);
     const y = linearScale(axis.domain, [heightPx - padPx, padPx]);
     const timeLabelPx = TIME_LABEL_CHARACTERS * characterPx;
     return {
@@ -51,17 +53,17 @@ export function usePlot({ range, axis, widthPx, heightPx, padPx }) {
       characterPx,
       timeLabelPx,
       valueTicks: placeValueTicks(axis.ticks, y, linePx),
-      timeTicks: timeTicks(range, right - left, timeLabelPx + SPACE.s),
+      timeTicks: timeTicks(range, right - left - 2 * EDGE_PX, timeLabelPx + SPACE.s),
     };
   }, [range, axis, widthPx, heightPx, padPx, characterPx, linePx]);
 }
 
-export function AxisLabel({ leftPx, topPx, widthPx, align = 'center', tone = 'muted', children }) {
+export function AxisLabel({ leftPx, topPx, widthPx, align = 'center', tone = 'muted', style, children }) {
   return (
     <Text
       variant="axis"
       tone={tone}
-      style={[styles.label, { left: leftPx, top: topPx, width: widthPx, textAlign: align }]}
+      style={[styles.label, { left: leftPx, top: topPx, width: widthPx, textAlign: align }, style]}
     >
       {children}
     </Text>

@@ -37,7 +37,7 @@ export const RangeChart = memo(function RangeChart({
     [measure, low, high, unit],
   );
   const plot = usePlot({ range, axis, widthPx, heightPx, padPx: useAxisMetrics().linePx + 12 });
-  const columnMs = columnWidthMs(period.lengthMs, plot.right - plot.left, series.stepMs);
+  const columnMs = columnWidthMs(period.lengthMs, period.lengthMs * plot.x.slope, series.stepMs);
   const columns = useMemo(() => foldColumns(series, range, columnMs), [series, range, columnMs]);
 
   return (

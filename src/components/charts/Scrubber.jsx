@@ -14,24 +14,19 @@ function Cursor({ plot, columns, index, lines: [time, ...readings] }) {
     columns.lows[index] === null ? [] : [...new Set([columns.lows[index], columns.highs[index]])];
   return (
     <>
-      <View style={[styles.cursor, { left: xPx - 0.5, height: plot.bottom + SPACE.xs }]} />
+      <View style={[styles.cursor, { left: xPx - 0.5, height: plot.bottom }]} />
       {values.map(value => (
         <Ring key={value} xPx={xPx} yPx={plot.y.at(value)} />
       ))}
-      {/* Above the chart, clear of the finger. The spacers slide it along and keep it in bounds at any size. */}
-      <View style={styles.readoutTrack}>
-        <View style={{ flexGrow: xPx }} />
-        <View testID="readout" style={styles.readout}>
-          <Text variant="axis" tone="panel">
-            {time}
+      <View testID="readout" style={styles.readout}>
+        <Text variant="axis" tone="panel">
+          {time}
+        </Text>
+        {readings.map(reading => (
+          <Text key={reading} variant="readout" tone="panel">
+            {reading}
           </Text>
-          {readings.map(reading => (
-            <Text key={reading} variant="readout" tone="panel">
-              {reading}
-            </Text>
-          ))}
-        </View>
-        <View style={{ flexGrow: plot.widthPx - xPx }} />
+        ))}
       </View>
     </>
   );
@@ -96,25 +91,23 @@ const useStyles = themedStyles(colors => ({
   caption: { marginVertical: SPACE.xs },
   cursor: {
     position: 'absolute',
-    top: -SPACE.xs,
+    top: 0,
     width: 1,
     backgroundColor: colors.ink,
     pointerEvents: 'none',
   },
-  readoutTrack: {
+  // Clear of the finger, over the caption and the range selector.
+  readout: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: '100%',
-    paddingBottom: SPACE.xs,
-    flexDirection: 'row',
+    minHeight: 77,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACE.xs,
+    backgroundColor: colors.ink,
     pointerEvents: 'none',
-  },
-  readout: {
-    flexShrink: 1,
-    paddingHorizontal: SPACE.m,
-    paddingVertical: SPACE.s,
-    backgroundColor: colors.pen,
   },
   touchArea: { position: 'absolute', top: 0, right: 0 },
   fill: { flex: 1 },

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { DAY_MS, floorTo } from '../../utils/time';
 import { byFeed, FEED_IDS, FEEDS } from '../feeds';
+import { createFill } from './fill';
 import {
   CACHE_PREFIX,
   decode,
@@ -11,8 +12,8 @@ import {
   pageStartMs,
   statusKey,
 } from './format';
-import { blankPage, pageStartsIn, upsertPage } from './pages';
-import { BLANK_STATUS, newerLatest, recordAsked } from './status';
+import { blankPage, pageStartsIn } from './pages';
+import { BLANK_STATUS } from './status';
 import { createWriter } from './writer';
 
 /** Keeps each spell of parsing short enough not to hold up a touch. */
@@ -32,8 +33,6 @@ export function createCache({ storage, gridFeed, now }) {
     if (!saved || store.getState().storageProblem === 'write') setProblem(saved ? null : 'write');
   });
   const pageReads = new Map();
-  /** Requests in flight, oldest first. */
-  const requests = new Set();
   let notes = new Map();
   let cleared = false;
   let prunedDayMs = null;
@@ -115,60 +114,7 @@ export function createCache({ storage, gridFeed, now }) {
       });
   }
 
-  /**
-   * Fetches a range and upserts the reply. Resolves to its number of rows, or null if the cache was cleared
-   * meanwhile. `refresh` marks the request as the feed's refresh rather than history.
-   */
-  async function fill(feedId, range, { refresh = false, force = false } = {}) {
-    const feed = FEEDS[feedId];
-    const spot = refresh && feed.spot;
-    const askedAtMs = now();
-    const request = { feedId, spot, overtaken: [] };
-    requests.add(request);
-    try {
-      const rows = feed.toRows(await feed.fetch(gridFeed, range, { spot, force }));
-      const newestRow = rows[rows.length - 1];
-      const touched = {
-        fromMs: Math.min(range.fromMs, rows[0]?.timeMs ?? Infinity),
-        toMs: Math.max(Math.min(range.toMs, askedAtMs), newestRow?.timeMs ?? 0),
-      };
-      if (!spot) await load(feedId, touched);
-      if (!requests.has(request)) return null;
-
-      for (const earlier of requests) {
-        if (earlier === request) break;
-        if (newestRow && earlier.feedId === feedId && earlier.spot === spot) {
-          earlier.overtaken.push([rows[0].timeMs, newestRow.timeMs + 1]);
-        }
-      }
-      const status = statusOf(feedId);
-      const fields = refresh ? { lastSuccessMs: now(), lastError: null } : {};
-      if (refresh || !feed.spot)
-        fields.latest = newerLatest(status.latest, newestRow, request.overtaken, askedAtMs);
-      if (spot) {
-        save(feedId, fields);
-      } else {
-        const asked = recordAsked(feed, status, { range, newestRow, askedAtMs });
-        const pages = pagesOf(feedId);
-        const changed = pageStartsIn(feed, touched)
-          .map(startMs =>
-            upsertPage(
-              feed,
-              pages[startMs] ?? blankPage(feed, startMs),
-              rows,
-              asked.settled,
-              request.overtaken,
-            ),
-          )
-          .filter(page => page !== pages[page.startMs]);
-        save(feedId, { ...fields, ...asked.fields }, changed);
-      }
-      prune();
-      return rows.length;
-    } finally {
-      requests.delete(request);
-    }
-  }
+  const { fill, disown } = createFill({ gridFeed, now, load, statusOf, pagesOf, save, prune });
 
   return {
     store,
@@ -206,7 +152,7 @@ export function createCache({ storage, gridFeed, now }) {
     clear() {
       cleared = true;
       notes = new Map();
-      requests.clear();
+      disown();
       store.setState(blankState());
       return writer.remove(key => key.startsWith(CACHE_PREFIX));
     },

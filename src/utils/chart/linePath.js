@@ -6,7 +6,7 @@ export const PATH_UNITS_PER_PX = 10;
 export const toPathUnits = px => Math.round(px * PATH_UNITS_PER_PX);
 
 /** A stub that a round line cap draws as a dot. */
-export const dotPath = (x, y) => `M${x} ${y}h1`;
+const dotPath = (x, y) => `M${x} ${y}h1`;
 
 /**
  * `line` runs through each column's low and high and breaks at an empty column.
