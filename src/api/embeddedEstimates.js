@@ -3,6 +3,7 @@ import { addDays, ukDate, ukDayRange, ukMidnightMs } from '../utils/ukTime';
 import { EMBEDDED_MW, embeddedUrl, NESO, parseEmbedded } from './neso';
 import { createRateLimit } from './rateLimit';
 import { numberIn } from './rows';
+import { createSharing } from './sharing';
 
 /** NESO allows two calls a minute of up to 20 days each, so two fixed blocks cover every range. */
 const BLOCKS = [
@@ -23,7 +24,7 @@ const isEstimate = row =>
  */
 export function createEmbeddedEstimates({ http, now, openNote }) {
   const limit = createRateLimit({ calls: 2, periodMs: MINUTE_MS, now });
-  const inFlight = new Map();
+  const share = createSharing();
 
   async function download(dates, note) {
     const json = await limit.run(() => http(NESO, embeddedUrl(dates)));
@@ -41,13 +42,7 @@ export function createEmbeddedEstimates({ http, now, openNote }) {
       Array.isArray(kept.rows) &&
       kept.rows.every(isEstimate);
     if (reusable && (!force || limit.isFull())) return kept.rows;
-    const key = dates.firstDate;
-    if (!inFlight.has(key))
-      inFlight.set(
-        key,
-        download(dates, note).finally(() => inFlight.delete(key)),
-      );
-    return inFlight.get(key);
+    return share(dates.firstDate, () => download(dates, note));
   }
 
   return async ({ fromMs, toMs }, force) => {

@@ -1,6 +1,7 @@
 import { parseJson } from '../utils/json';
 import { CLOCK_SLACK_MS, DAY_MS } from '../utils/time';
 import { FeedError, httpError, malformedError, networkError, TIMEOUT_MS, timeoutError } from './FeedError';
+import { createSharing } from './sharing';
 
 export const USER_AGENT = 'GridTrace/1.0';
 const MAX_REPLY_BYTES = 10_000_000;
@@ -27,7 +28,7 @@ function refuseIfClockWrong(dateHeader, nowMs) {
 
 /** Returns `(provider, url, body?) => parsed JSON`. A body makes it a POST. Identical requests in flight share a reply. */
 export function createHttp({ fetch, now }) {
-  const inFlight = new Map();
+  const share = createSharing();
 
   async function send(provider, url, body) {
     const controller = new AbortController();
@@ -68,13 +69,5 @@ export function createHttp({ fetch, now }) {
     }
   }
 
-  return (provider, url, body) => {
-    const key = url + (body ?? '');
-    if (!inFlight.has(key))
-      inFlight.set(
-        key,
-        send(provider, url, body).finally(() => inFlight.delete(key)),
-      );
-    return inFlight.get(key);
-  };
+  return (provider, url, body) => share(url + (body ?? ''), () => send(provider, url, body));
 }

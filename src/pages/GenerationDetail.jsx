@@ -34,7 +34,7 @@ function MixNow({ mix, muted }) {
 
 export function GenerationDetail() {
   const view = useRangeView('generation', lowCarbonPct);
-  const { latest, stale, error } = useFeed('generation');
+  const { latest, muted } = useFeed('generation');
   const mix = latest?.values;
   const { toMs } = view.range;
   const lastDay = useMemo(() => ({ fromMs: toMs - DAY_MS, toMs }), [toMs]);
@@ -42,7 +42,7 @@ export function GenerationDetail() {
   return (
     <DetailScreen
       feedId="generation"
-      aside={mix && <MixNow mix={mix} muted={stale || error !== null} />}
+      aside={mix && <MixNow mix={mix} muted={muted} />}
       refetchHistory={view.refetch}
     >
       <Panel title="Last 24 hours, GW">

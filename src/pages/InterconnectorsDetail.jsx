@@ -30,8 +30,8 @@ function FlowRow({ name, detail, flowMW, tone, testID }) {
 }
 
 export function InterconnectorsDetail() {
-  const { latest, stale, error, lastSuccessMs } = useFeed('interconnectors');
-  const tone = stale || error ? 'muted' : 'ink';
+  const { latest, muted, error, lastSuccessMs } = useFeed('interconnectors');
+  const tone = muted ? 'muted' : 'ink';
   const answeredEmpty =
     lastSuccessMs !== null && !error && (!latest || isStale('interconnectors', latest.timeMs, lastSuccessMs));
   return (

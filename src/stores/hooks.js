@@ -35,5 +35,6 @@ export function useFeed(feedId) {
   const offline = useRefresh(state => state.offline);
   const loading = useRefresh(state => state.loadingIds.includes(feedId));
   const stale = useClock(state => latest !== null && isStale(feedId, latest.timeMs, state.nowMs));
-  return { latest, lastSuccessMs, error: offline ? null : lastError, offline, loading, stale };
+  const error = offline ? null : lastError;
+  return { latest, lastSuccessMs, error, offline, loading, stale, muted: stale || error !== null };
 }

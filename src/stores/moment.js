@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { toConditions } from '../utils/conditions';
 import { floorTo, HALF_HOUR_MS, MINUTE_MS } from '../utils/time';
 import { lastUkDates } from '../utils/ukTime';
@@ -41,8 +41,8 @@ export function useEarlierConditions(agoMs, focused) {
   }
   const timeMs = Math.max(shownMs, lastFullMs) - agoMs;
 
-  const load = useMemo(
-    () => () => FEED_IDS.forEach(id => history.load(id, rangeAround(id, timeMs), { cachedOnly: offline })),
+  const load = useCallback(
+    () => FEED_IDS.forEach(id => history.load(id, rangeAround(id, timeMs), { cachedOnly: offline })),
     [history, timeMs, offline],
   );
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { totalMs } from '../utils/spans';
 import { CLOCK_SLACK_MS, MINUTE_MS } from '../utils/time';
@@ -65,8 +65,8 @@ export function useRangeHistory(feedId, lengthMs, focused) {
   const pages = usePages(feedId, range);
   const status = useCache(state => state.status[feedId]);
 
-  const load = useMemo(
-    () => options => history.load(feedId, { fromMs: clock.now() - lengthMs, toMs: clock.now() }, options),
+  const load = useCallback(
+    options => history.load(feedId, { fromMs: clock.now() - lengthMs, toMs: clock.now() }, options),
     [history, clock, feedId, lengthMs],
   );
 

@@ -1,3 +1,5 @@
+import { ceilTo, floorTo } from './time';
+
 /** A span is `[fromMs, toMs]` with the end left out. A list of them is sorted and never overlaps. */
 
 export function addSpan(spans, [fromMs, toMs]) {
@@ -32,8 +34,8 @@ export const spansHold = (spans, timeMs) => spans.some(span => timeMs >= span[0]
 
 /** The span of the `stepMs` slots whose start lies in a range. A range includes both its ends. */
 export const slotSpan = ({ fromMs, toMs }, stepMs) => [
-  Math.ceil(fromMs / stepMs) * stepMs,
-  (Math.floor(toMs / stepMs) + 1) * stepMs,
+  ceilTo(fromMs, stepMs),
+  floorTo(toMs, stepMs) + stepMs,
 ];
 
 export const isSpanList = spans =>

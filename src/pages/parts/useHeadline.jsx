@@ -38,12 +38,11 @@ export function useHeadline(feedId) {
   const todayMs = useToday();
   const demandUnit = useSettings(state => state.demandUnit);
   const { title, headline } = TILES[feedId];
-  const { latest, stale } = feed;
-  const muted = stale || feed.error !== null;
+  const { latest, stale, muted } = feed;
 
   if (!latest) {
     const reason = whyNothing(feed);
-    return { ...feed, muted, sentence: `${title}: ${reason}`, view: <Text tone="muted">{reason}</Text> };
+    return { ...feed, sentence: `${title}: ${reason}`, view: <Text tone="muted">{reason}</Text> };
   }
 
   const { stored, unit, meaning } = headline(latest.values, demandUnit);
@@ -61,7 +60,6 @@ export function useHeadline(feedId) {
   ];
   return {
     ...feed,
-    muted,
     sentence: `${title}: ${spoken.filter(Boolean).join(', ')}`,
     view: (
       <Headline

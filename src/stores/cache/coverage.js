@@ -1,4 +1,4 @@
-import { addSpan, slotSpan, subtractSpans } from '../../utils/spans';
+import { slotSpan, subtractSpans } from '../../utils/spans';
 import { floorTo, isWithin, MINUTE_MS } from '../../utils/time';
 import { pagesIn } from './pages';
 
@@ -9,9 +9,7 @@ const BETWEEN_REFRESHES_MS = 35 * MINUTE_MS;
 export const unsettledSpans = (feed, pages, range) =>
   subtractSpans(
     [slotSpan(range, feed.stepMs)],
-    pagesIn(feed, pages, range)
-      .flatMap(page => page.fetched)
-      .reduce(addSpan, []),
+    pagesIn(feed, pages, range).flatMap(page => page.fetched),
   );
 
 /** The spans of a range ending now that have not been asked for. A gap at the source is not missing. */
