@@ -56,10 +56,9 @@ module.exports = [
     ...reactHooks.configs.flat.recommended,
     languageOptions: {
       globals: Object.fromEntries(
-        ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'AbortController'].map(name => [
-          name,
-          'readonly',
-        ]),
+        ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'AbortController', 'console'].map(
+          name => [name, 'readonly'],
+        ),
       ),
     },
     rules: {

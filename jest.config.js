@@ -1,7 +1,9 @@
 const preset = require('@react-native/jest-preset');
 
-module.exports = {
+const project = platform => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: { ...preset.haste, defaultPlatform: platform },
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['src', 'test', 'scripts', 'preview'],
   transform: { '\\.jsx$': 'babel-jest', ...preset.transform },
@@ -10,6 +12,14 @@ module.exports = {
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  globals: { EXPECTED_PLATFORM: platform },
+});
+
+module.exports = {
+  projects: [
+    project('ios'),
+    { ...project('android'), testRegex: 'test/(acceptance|platform)\\.test\\.jsx$' },
+  ],
   globalSetup: '<rootDir>/test/farTimeZone.js',
   testTimeout: 120_000,
 };

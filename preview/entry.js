@@ -5,10 +5,14 @@ import { GAS_URL } from '../src/api/nationalGas';
 import { createLifelikeGrid } from '../src/api/standIn/lifelikeGrid';
 import { createStandInFeed } from '../src/api/standIn/standInFeed';
 
-/** Gas may not allow CORS, so it goes through the preview server. A browser sends its own User-Agent. */
+/**
+ * Gas may not allow CORS, so it goes through the preview server. A browser sends its own User-Agent,
+ * and would need a preflight for Cache-Control.
+ */
 function browserFetch(url, options) {
   const headers = new Headers(options.headers);
   headers.delete('User-Agent');
+  headers.delete('Cache-Control');
   return fetch(url === GAS_URL ? new URL(GAS_URL).pathname : url, { ...options, headers });
 }
 

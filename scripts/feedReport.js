@@ -1,26 +1,34 @@
+import { joinRows } from '../src/stores/cache/partners';
+import { blankChunk, chunkStartsIn, withRows } from '../src/stores/cache/chunks';
+import { present, rowValue, toPhrase } from '../src/stores/conditions';
 import { FEED_IDS, FEEDS } from '../src/stores/feeds';
-import { METRICS, readMetric, toConditions } from '../src/utils/conditions';
 import { formatAge } from '../src/utils/formatTime';
 import { ageSeconds, isStale } from '../src/utils/freshness';
 import { CLOCK_SLACK_MS, HOUR_MS } from '../src/utils/time';
-import { formatQuantity } from '../src/utils/units';
 
-async function checkFeed(gridFeed, feed, nowMs) {
+async function recentRows(gridFeed, feed, nowMs) {
   // One call for prices means one UK day: the one that must have a price by now.
   const range =
     feed.id === 'price'
       ? { fromMs: nowMs - HOUR_MS, toMs: nowMs - HOUR_MS }
       : { fromMs: nowMs - feed.recentMs, toMs: nowMs + CLOCK_SLACK_MS };
-  const newest = feed.toRows(await feed.fetch(gridFeed, range, { spot: feed.spot })).at(-1);
+  const rowsOf = async ({ fetch, toRows, spot }) => toRows(await fetch(gridFeed, range, { spot }));
+  if (!feed.partnerId) return rowsOf(feed);
+  const partner = FEEDS[feed.partnerId];
+  const [rows, partnerRows] = await Promise.all([rowsOf(feed), recentRows(gridFeed, partner, nowMs)]);
+  const chunks = chunkStartsIn(partner, range).map(startMs => [
+    startMs,
+    withRows(partner, blankChunk(partner, startMs), partnerRows),
+  ]);
+  return joinRows(feed, rows, Object.fromEntries(chunks));
+}
+
+async function checkFeed(gridFeed, feed, nowMs) {
+  const newest = (await recentRows(gridFeed, feed, nowMs)).at(-1);
   if (!newest) throw new Error('The reply held no recent value.');
-  const conditions = toConditions(id => (id === feed.id ? newest : null));
-  const { stored, unit } = readMetric(
-    conditions,
-    METRICS.find(metric => metric.feedId === feed.id),
-    'MW',
-  );
-  const text = `${formatQuantity(stored, unit)}, ${formatAge(ageSeconds(newest.timeMs, nowMs))}`;
-  if (isStale(feed.id, newest.timeMs, nowMs)) throw new Error(`${text}, which is stale.`);
+  const phrase = toPhrase(present(feed, rowValue(feed, newest).stored, 'MW'));
+  const text = `${phrase}, ${formatAge(ageSeconds(newest.timeMs, nowMs))}`;
+  if (isStale(feed, newest.timeMs, nowMs)) throw new Error(`${text}, which is stale.`);
   return text;
 }
 

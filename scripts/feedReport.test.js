@@ -18,7 +18,7 @@ test('prints each feed’s newest value and age, calling each route once', async
       'ok    frequency        49.750 Hz, 30 s ago',
       'ok    carbon           127 gCO₂/kWh, 30 s ago',
       'ok    generation       75.0%, 5 min 30 s ago',
-      'ok    interconnectors  1,100 MW, 5 min 30 s ago',
+      'ok    interconnectors  1.1 GW net import, 5 min 30 s ago',
       'ok    price            −5.00 £/MWh, 30 min 30 s ago',
       'ok    gas              9,000 GWh, 17 h ago',
     ],

@@ -14,9 +14,9 @@ test('1. Fresh install, online: all seven tiles have values and "as of" times', 
   expect(textOf('tile-frequency')).toContain('49.750 Hz Alert as of 18:00:30 · 0 s ago');
   expect(textOf('tile-carbon')).toBe('Carbon intensity 120 gCO₂/kWh Low as of 18:00 estimated');
   expect(textOf('tile-generation')).toContain(
-    '75.0 % Low-carbon as of 18:00 estimated Wind 41.7% Solar 8.3% Gas 25.0%',
+    '75.0 % low-carbon as of 18:00 estimated Wind 41.7% Solar 8.3% Gas 25.0%',
   );
-  expect(textOf('tile-interconnectors')).toBe('Interconnectors 1.1 GW Net import as of 18:00');
+  expect(textOf('tile-interconnectors')).toBe('Interconnectors 1.1 GW net import as of 18:00');
   expect(textOf('tile-price')).toBe('Wholesale price 120.00 £/MWh as of 18:00');
   expect(textOf('tile-gas')).toBe('Gas storage 9,000 GWh as of 14 Oct 2026');
   expect(textOf()).not.toContain('Showing data from');
@@ -25,6 +25,8 @@ test('1. Fresh install, online: all seven tiles have values and "as of" times', 
 test('2. Fresh install, airplane mode: the empty message and Retry', async () => {
   const app = await openApp({ connected: false, fault: { unreachable: true } });
   await press('Retry');
+  expect(textOf()).toMatch(/No data yet\. Connect to load the grid.*This phone has no connection/);
+  await app.setConnected(true);
   expect(screen.getByText('No data yet. Connect to load the grid')).toBeOnTheScreen();
   app.feed.setFault({});
   await press('Retry');
@@ -54,8 +56,8 @@ test('5. Generation mix percentages: 75.0% low-carbon, renewables leading', asyn
   await openApp();
   await openTile('generation');
   expect(textOf('mix-table')).toContain('Wind 10,000 MW 41.7%');
-  expect(textOf('mix-table')).toContain('Low-carbon 75.0%');
-  expect(textOf('newest')).toContain('Wind and solar lead Renewables leading');
+  expect(textOf('mix-table')).toContain('Total 24,000 MW 100.0% Low-carbon 75.0%');
+  expect(textOf('newest')).toContain('Renewables leading Wind and solar lead');
   expect(screen.getAllByTestId('renewables-leading')).toHaveLength(1);
 });
 
@@ -66,8 +68,9 @@ test('6. Interconnector direction: France at −800 MW is "Export 800 MW"', asyn
     'Norway North Sea Link Import 1,400 MW',
     'France IFA Export 800 MW',
     'Netherlands BritNed Import 500 MW',
+    ...new Array(7).fill(expect.stringMatching(/No flow$/)),
   ]);
-  expect(textOf('net-flow')).toBe('Net Import 1,100 MW');
+  expect(textOf('net-flow')).toBe('Net total Import 1,100 MW');
 });
 
 test('7. Price statistics: high 120, low −5, average 53.33, with a bar below the axis', async () => {

@@ -6,7 +6,7 @@ import { lastMs, openStores, pass, withFakeClock } from './openStores';
 withFakeClock();
 
 const sum = numbers => numbers.reduce((total, number) => total + number, 0);
-const bytesFetched = app => sum(app.providers.requests.map(request => request.bytes));
+const bytesFetched = app => app.providers.bytesSince(0);
 const frequencyDays = keys => keys.filter(key => key.startsWith('cache/frequency/'));
 
 test('a full cache stays within 2.5 MB, and each value within 64 kB, over 90 days', async () => {
@@ -15,9 +15,8 @@ test('a full cache stays within 2.5 MB, and each value within 64 kB, over 90 day
   const app = await openStores({ providers });
   const totals = [];
   for (let day = 0; day <= 90; day += 3) {
-    await app.refresh.automatic();
-    for (const id of FEED_IDS)
-      await app.history.load(id, lastMs((day === 0 && id !== 'generation' ? 35 : 30) * DAY_MS));
+    await app.manual.retry();
+    for (const id of FEED_IDS) await app.visit(id, (day === 0 && id !== 'generation' ? 35 : 30) * DAY_MS);
     await pass();
     const sizes = [...app.storage.values].map(([key, text]) => Buffer.byteLength(key + text));
     expect(sizes.filter(size => size > 64_000)).toEqual([]);
@@ -41,12 +40,12 @@ test.each([
 
 test('loading 30 days reads and parses each stored day once', async () => {
   const first = await openStores();
-  await first.history.load('frequency', lastMs(30 * DAY_MS));
+  await first.visit('frequency', 30 * DAY_MS);
   await pass();
   first.storage.reads.length = 0;
   const parse = jest.spyOn(JSON, 'parse');
   const app = await first.restart();
-  await Promise.all([1, 30, 7, 30].map(days => app.history.load('frequency', lastMs(days * DAY_MS))));
+  await Promise.all([1, 30, 7, 30].map(days => app.visit('frequency', days * DAY_MS)));
   await pass(5 * MINUTE_MS);
   expect(frequencyDays(app.storage.reads)).toHaveLength(31);
   expect(parse.mock.calls.filter(([text]) => text?.includes?.('"milliHz":['))).toHaveLength(31);
@@ -61,5 +60,21 @@ test.each(['2026-10-14T17:00:30Z', '2026-10-14T21:50:30Z', '2026-10-14T22:40:30Z
     expect(bytesFetched(app)).toBeLessThanOrEqual(300_000);
     await pass(HOUR_MS);
     expect(bytesFetched(app)).toBeLessThanOrEqual(1_000_000);
+  },
+);
+
+test.each(['frequency', 'demand', 'carbon', 'generation'])(
+  'reopening a loaded 30 d of %s costs at most 50 kB, later and after a restart',
+  async feedId => {
+    const first = await openStores();
+    await first.visit(feedId, 30 * DAY_MS);
+    for (const reopen of [async () => first, first.restart]) {
+      await pass(16 * MINUTE_MS);
+      const app = await reopen();
+      const before = app.providers.requests.length;
+      await app.visit(feedId, 30 * DAY_MS);
+      expect(app.providers.bytesSince(before)).toBeLessThanOrEqual(50_000);
+      expect(app.unloaded(feedId, lastMs(30 * DAY_MS))).toEqual([]);
+    }
   },
 );

@@ -5,13 +5,35 @@ export const NEVER = new Promise(() => {});
 
 /**
  * A `fetch` that answers as the providers do, and logs `requests`. `alter(reply)` may be async, and may change
- * `json` or set `status`, `text`, `headers`, `unreachable` or `stallsInBody`. `skewMs` puts the providers' clock ahead.
+ * `json` or set `status`, `text`, `headers`, `unreachable` or `stallsInBody`. `skewMs` puts the providers' clock ahead,
+ * and `bytesPerSecond` is a link that every download shares.
+ *
+ * As on a phone, it resolves only once the whole body is in. With `headersFirst` it behaves as a browser's.
  */
-export function createFakeProviders({ now = () => Date.now(), grid = createLifelikeGrid() } = {}) {
+export function createFakeProviders({
+  now = () => Date.now(),
+  grid = createLifelikeGrid(),
+  headersFirst = false,
+} = {}) {
+  let downloads = 0;
+
+  async function download(text, { stallsInBody }, signal) {
+    if (stallsInBody) await NEVER;
+    downloads++;
+    let left = text.length;
+    while (providers.bytesPerSecond < Infinity && left > 0 && !signal.aborted) {
+      await new Promise(resolve => setTimeout(resolve, 100));
+      left -= providers.bytesPerSecond / 10 / downloads;
+    }
+    downloads--;
+    return text;
+  }
+
   const providers = {
     grid: { ...grid },
     requests: [],
     skewMs: 0,
+    bytesPerSecond: Infinity,
     alter: () => {},
     /** Applies `change` (fields, or a function of the reply) to one route, or to all with '*'. */
     on(route, change) {
@@ -21,6 +43,7 @@ export function createFakeProviders({ now = () => Date.now(), grid = createLifel
       };
     },
     heal: () => providers.on('*', {}),
+    bytesSince: count => providers.requests.slice(count).reduce((sum, { bytes }) => sum + bytes, 0),
     to: route => providers.requests.filter(request => request.route === route),
 
     async fetch(url, options) {
@@ -37,11 +60,13 @@ export function createFakeProviders({ now = () => Date.now(), grid = createLifel
       if (reply.unreachable) throw new TypeError('Network request failed');
       const text = reply.text ?? JSON.stringify(reply.json);
       request.bytes = text.length;
+      const body = download(text, reply, options.signal);
+      if (!headersFirst) await body;
       return {
         ok: reply.status < 300,
         status: reply.status,
         headers: { get: name => reply.headers[name] ?? null },
-        text: async () => (reply.stallsInBody ? NEVER : text),
+        text: () => body,
       };
     },
   };

@@ -1,4 +1,6 @@
+import { fixedGrid } from '../src/api/standIn/fixedGrid';
 import { HOUR_MS } from '../src/utils/time';
+import { createFakeProviders } from './fakeProviders';
 import stored from './format-1.json';
 import { createMemoryStorage } from './memoryStorage';
 import { lastMs, openStores, withFakeClock } from './openStores';
@@ -55,8 +57,22 @@ test('data stored in format 1 opens whole', async () => {
     ['gas', 'gwh', 9000],
   ];
   for (const [feedId, column, lowest] of expected) {
-    await app.cache.load(feedId, day);
+    await app.cache.read(feedId, day);
     expect(app.summary(feedId, column, day).min.value).toBe(lowest);
     expect(app.cache.statusOf(feedId).latest).not.toBeNull();
   }
+});
+
+test('a hole that format 1 had settled heals, and its generation follows NESO again', async () => {
+  const today = JSON.parse(stored['cache/frequency/2026-10-14']);
+  const settled = { ...today, fetched: [[today.startMs, today.fetched[0][1]]] };
+  const storage = createMemoryStorage({ ...stored, 'cache/frequency/2026-10-14': JSON.stringify(settled) });
+  const providers = createFakeProviders({
+    grid: { ...fixedGrid, mix: () => ({ ...fixedGrid.mix(), solar: 2500 }) },
+  });
+  const app = await openStores({ storage, providers });
+  for (const feedId of ['frequency', 'generation']) await app.visit(feedId, 12 * HOUR_MS);
+  expect(app.summary('frequency', 'milliHz', lastMs(12 * HOUR_MS)).count).toBe(12 * 240 - 1);
+  expect(app.summary('generation', 'solar', lastMs(12 * HOUR_MS))).toMatchObject({ mean: 2500, count: 23 });
+  expect(app.summary('generation', 'wind', lastMs(12 * HOUR_MS)).mean).toBe(10000);
 });

@@ -23,20 +23,25 @@ export function textOf(target = screen.root) {
     .trim();
 }
 
-/** Presses the control with these words, and lets any screen change finish. */
-export async function press(words) {
-  await fireEvent.press(screen.queryAllByLabelText(words).at(-1) ?? screen.getByText(words));
+/** Presses, and lets any screen change finish. A `press` event would wait for the handler's own promise. */
+export async function pressOn(element) {
+  await fireEvent(element, 'click', { nativeEvent: {} });
   await wait(600);
 }
 
-export async function tap(testID) {
-  await fireEvent.press(screen.getByTestId(testID));
-  await wait(600);
-}
+/** The last control with these words, or the `first`. */
+export const press = (words, { first = false } = {}) =>
+  pressOn(screen.queryAllByLabelText(words).at(first ? 0 : -1) ?? screen.getByText(words));
 
-export async function openTile(feedId) {
-  await fireEvent.press(within(screen.getByTestId(`tile-${feedId}`)).getAllByRole('button')[0]);
-  await wait(600);
+export const tap = testID => pressOn(screen.getByTestId(testID));
+
+export const openTile = feedId =>
+  pressOn(within(screen.getByTestId(`tile-${feedId}`)).getAllByRole('button')[0]);
+
+export async function setAutoRefresh(label) {
+  await tap('tab-settings');
+  await press(label);
+  await tap('tab-dashboard');
 }
 
 export async function actOn(element, actionName) {
@@ -64,14 +69,17 @@ export async function openApp({
     ? options => createLiveFeed({ ...options, fetch: providers.fetch })
     : () => feed;
 
+  let network = connected ? 'wifi' : 'none';
+  const netInfo = () => ({ isConnected: network !== 'none', type: network });
   let onNetInfo;
   let onAppState;
   createAsyncStorage.mockReturnValue(storage);
   NetInfo.addEventListener.mockImplementation(listener => {
     onNetInfo = listener;
-    listener({ isConnected: connected });
+    listener(netInfo());
     return () => {};
   });
+  NetInfo.refresh.mockImplementation(async () => netInfo());
   AppState.addEventListener.mockImplementation((event, listener) => {
     onAppState = listener;
     return { remove: () => {} };
@@ -84,15 +92,19 @@ export async function openApp({
   await launch();
   if (accept && screen.queryByText('I understand')) await press('I understand');
 
+  /** `unheard` is a change that the system does not report. */
+  async function setNetwork(type, { unheard = false } = {}) {
+    network = type;
+    if (!unheard) await act(async () => onNetInfo(netInfo()));
+    await wait(0);
+  }
+
   return {
     feed,
     grid,
     storage,
-    async setConnected(isConnected) {
-      connected = isConnected;
-      await act(async () => onNetInfo({ isConnected }));
-      await wait(0);
-    },
+    setNetwork,
+    setConnected: isConnected => setNetwork(isConnected ? 'wifi' : 'none'),
     async setAppState(state) {
       await act(async () => onAppState(state));
       await wait(0);

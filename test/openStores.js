@@ -1,8 +1,11 @@
 import { createLiveFeed } from '../src/api/liveFeed';
-import { seriesOf } from '../src/stores/cache/pages';
+import { seriesOf } from '../src/stores/cache/chunks';
+import { unloadedSpans } from '../src/stores/cache/needs';
+import { shownChunks } from '../src/stores/cache/partners';
 import { FEEDS } from '../src/stores/feeds';
 import { openServices } from '../src/stores/services';
 import { summarise } from '../src/utils/statistics';
+import { SECOND_MS } from '../src/utils/time';
 import { createFakeProviders } from './fakeProviders';
 import { createMemoryStorage } from './memoryStorage';
 
@@ -25,28 +28,51 @@ export async function openStores({
   storage = createMemoryStorage(),
   providers = createFakeProviders(),
   connected = true,
+  wrapFeed = gridFeed => gridFeed,
 } = {}) {
   const services = await openServices({
     storage,
     newId: () => `id-${++ids}`,
-    createFeed: options => createLiveFeed({ ...options, fetch: providers.fetch }),
+    createFeed: options => wrapFeed(createLiveFeed({ ...options, fetch: providers.fetch })),
   });
-  services.setConnected(connected);
-  services.setForeground(true);
-  if (!services.settings.store.getState().disclaimerAccepted)
-    services.settings.change({ disclaimerAccepted: true });
+  const { cache, clock, connection, settings } = services;
+  const setConnected = isConnected => connection.setNetwork(isConnected ? 'wifi' : null);
+  setConnected(connected);
+  clock.setForeground(true);
+  if (!settings.store.getState().disclaimerAccepted) settings.change({ disclaimerAccepted: true });
   await pass();
-  const { cache } = services;
+
+  const shown = (feedId, range) => shownChunks(FEEDS[feedId], cache.store.getState().chunks, range);
+
+  /** As a screen does. Returns `{state, stop}`. */
+  function open(feedId, lengthMs) {
+    const load = services.createLoad(feedId, nowMs => ({ fromMs: nowMs - lengthMs, toMs: nowMs }));
+    return { state: load.store.getState, stop: load.start() };
+  }
+
   return {
     ...services,
     storage,
     providers,
+    setConnected,
+    setForeground: clock.setForeground,
+    shown,
+    open,
+    /** Opens a range, lets it load as far as it will, and leaves. Resolves to the load's last state. */
+    async visit(feedId, lengthMs) {
+      const { state, stop } = open(feedId, lengthMs);
+      await pass();
+      while (state().loading) await pass(SECOND_MS);
+      stop();
+      return state();
+    },
     summary: (feedId, column, range) =>
-      summarise(seriesOf(FEEDS[feedId], cache.pagesOf(feedId), range, column), range),
+      summarise(seriesOf(FEEDS[feedId], shown(feedId, range), range, column), range),
+    unloaded: (feedId, range) => unloadedSpans(FEEDS[feedId], shown(feedId, range), range, Date.now()),
     async restart(options) {
       await pass();
-      services.setForeground(false);
-      return openStores({ storage, providers, ...options });
+      clock.setForeground(false);
+      return openStores({ storage, providers, wrapFeed, ...options });
     },
   };
 }

@@ -1,18 +1,22 @@
 /**
  * `kind` is network, timeout, http, malformed, tooLarge or clock. The message names the cause for people.
- * `replied` is false when no HTTP reply began, which is how being offline is told from a failing provider.
+ * `replied` is false when no HTTP reply arrived, which is how being offline is told from a failing provider.
+ * `retryAtMs` is when a provider that is limiting requests may be asked again.
  */
 export class FeedError extends Error {
-  constructor(kind, message, { replied = true, status = null } = {}) {
+  constructor(kind, message, { replied = true, status = null, retryAtMs = null } = {}) {
     super(message);
     this.name = 'FeedError';
     this.kind = kind;
     this.replied = replied;
     this.status = status;
+    this.retryAtMs = retryAtMs;
   }
 }
 
 export const TIMEOUT_MS = 15000;
+
+export const WRONG_CLOCK = 'This phone’s clock is wrong. Set its date and time automatically.';
 
 const HTTP_CAUSES = { 403: 'refused the request', 429: 'is limiting requests' };
 
@@ -22,9 +26,10 @@ export const networkError = (provider, replied = false) =>
 export const timeoutError = (provider, replied = false) =>
   new FeedError('timeout', `${provider} took more than ${TIMEOUT_MS / 1000} seconds to answer.`, { replied });
 
-export const httpError = (provider, status) =>
+export const httpError = (provider, status, retryAtMs) =>
   new FeedError('http', `${provider} ${HTTP_CAUSES[status] ?? 'answered with an error'} (HTTP ${status}).`, {
     status,
+    retryAtMs,
   });
 
 export const malformedError = (provider, what = 'a reply in an unexpected form') =>

@@ -1,3 +1,4 @@
+import { believedCarbon } from '../utils/impossible';
 import { isoInstant, parseInstant } from '../utils/isoTime';
 import { CARBON_GRAMS } from '../utils/limits';
 import { ceilTo, DAY_MS, floorTo, HALF_HOUR_MS } from '../utils/time';
@@ -30,18 +31,28 @@ function rowsOf(json) {
 }
 
 /** The actual where there is one (a 0 is false), else the forecast. */
-export const parseCarbon = (replies, range) =>
-  readPoints(replies.flatMap(rowsOf), {
+export function parseCarbon(replies, range) {
+  const periods = readPoints(replies.flatMap(rowsOf), {
     provider: CARBON_INTENSITY,
     range,
     field: 'intensity',
     read: ({ from, intensity }) => {
       const actual = numberIn(intensity?.actual, CARBON_GRAMS);
+      const forecast = numberIn(intensity?.forecast, CARBON_GRAMS);
       return {
         timeMs: parseInstant(from),
-        value: actual ?? numberIn(intensity?.forecast, CARBON_GRAMS),
-        estimated: actual === null,
+        value: actual ?? forecast,
         rank: actual === null ? 0 : 1,
+        actual,
+        forecast,
       };
     },
   });
+  return believedCarbon(periods)
+    .map(({ timeMs, actual, forecast }) => ({
+      timeMs,
+      value: actual ?? forecast,
+      estimated: actual === null,
+    }))
+    .filter(({ value }) => value !== null);
+}

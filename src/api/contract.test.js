@@ -29,7 +29,7 @@ const METHODS = [
   ['getDemand', RANGE, 5, reading('demand', 'MW')],
   ['getFrequency', RANGE, 481, reading('frequency', 'Hz')],
   ['getCarbon', RANGE, 5, reading('carbon', 'gCO2/kWh')],
-  ['getGeneration', RANGE, 5, { timestamp, ...outputs, estimated: true }],
+  ['getGeneration', RANGE, 5, { timestamp, ...outputs, solarMW: 0, estimated: false }],
   [
     'getInterconnectors',
     RANGE,
@@ -42,6 +42,7 @@ const METHODS = [
       estimated: false,
     },
   ],
+  ['getEstimates', RANGE, 5, { timestamp, windMW: number, solarMW: number, provisional: true }],
   ['getPrices', '2026-10-13', 48, { timestamp, priceGBPperMWh: number }],
   ['getGasStorage', 30, 31, { date: expect.stringMatching(/^\d{4}-\d\d-\d\d$/), stockGWh: number }],
 ];

@@ -1,7 +1,7 @@
 import { PLAUSIBLE_MILLIHZ } from '../utils/frequency';
 import { isoInstant, parseInstant } from '../utils/isoTime';
 import { DEMAND_MW, FLOW_MW, PRICE_GBP } from '../utils/limits';
-import { HOUR_MS } from '../utils/time';
+import { HALF_HOUR_MS, HOUR_MS } from '../utils/time';
 import { ukDate } from '../utils/ukTime';
 import { numberIn, readPoints } from './rows';
 
@@ -42,10 +42,10 @@ export const parsePrices = parser('price', row => ({
       : null,
 }));
 
-/** These datasets filter on publication, which follows a period's end, so the window reaches past the range. */
-export const fuelsUrl = ({ fromMs, toMs }, spot) =>
-  `${BASE}/datasets/${spot ? 'FUELINST' : 'FUELHH'}/stream` +
-  `?publishDateTimeFrom=${isoInstant(fromMs)}&publishDateTimeTo=${isoInstant(toMs + HOUR_MS)}`;
+/** These datasets filter on publication, which follows a period's end and can be late. */
+export const fuelsUrl = ({ fromMs, toMs }, stepMs) =>
+  `${BASE}/datasets/${stepMs === HALF_HOUR_MS ? 'FUELHH' : 'FUELINST'}/stream` +
+  `?publishDateTimeFrom=${isoInstant(fromMs + stepMs)}&publishDateTimeTo=${isoInstant(toMs + HOUR_MS)}`;
 
 /** Points keyed by fuel code. */
 export const parseFuels = parser('generation', row => {

@@ -1,5 +1,12 @@
+import {
+  believedFlows,
+  believedMixes,
+  CARBON_LOOK_BACK_MS,
+  FUEL_NEIGHBOURS,
+  SPOT_STEP_MS,
+} from '../utils/impossible';
 import { isoDate } from '../utils/isoTime';
-import { floorTo, HALF_HOUR_MS } from '../utils/time';
+import { HALF_HOUR_MS, isInRange, MINUTE_MS } from '../utils/time';
 import { lastUkDates, ukDayRange } from '../utils/ukTime';
 import { CARBON_INTENSITY, carbonUrls, parseCarbon } from './carbonIntensity';
 import {
@@ -13,70 +20,84 @@ import {
   parsePrices,
   priceUrl,
 } from './elexon';
-import { createEmbeddedEstimates } from './embeddedEstimates';
-import { linkFlows, meteredMixes } from './fuels';
+import { fuelMoments } from './fuels';
 import { createHttp } from './http';
 import { GAS_URL, gasBody, NATIONAL_GAS, parseGas } from './nationalGas';
-import { toFlow, toGenerationInterval, toPricePoint, toReadings } from './records';
+import { embeddedUrl, NESO, NESO_LIMIT, parseEmbedded } from './neso';
+import { createRateLimit } from './rateLimit';
+import { toEstimate, toFlows, toGenerationInterval, toPricePoint, toReadings } from './records';
 
-const noNotes = async () => ({ value: undefined, save: () => {} });
+/** A reading dated later than this after the reply that carried it is false. */
+const AHEAD_OF_REPLY_MS = MINUTE_MS;
+
+const upToReply = ({ fromMs, toMs }, { repliedMs }) => ({
+  fromMs,
+  toMs: Math.min(toMs, repliedMs + AHEAD_OF_REPLY_MS),
+});
+
+const within = (range, points) => points.filter(({ timeMs }) => isInRange(range, timeMs));
 
 /** GridFeed (see records.js) on the four public providers. */
-export function createLiveFeed({ fetch = globalThis.fetch, now = Date.now, openNote = noNotes } = {}) {
+export function createLiveFeed({ fetch = globalThis.fetch, now = Date.now } = {}) {
   const http = createHttp({ fetch, now });
-  const embeddedEstimates = createEmbeddedEstimates({ http, now, openNote });
+  const nesoTurn = createRateLimit({ ...NESO_LIMIT, now });
 
-  async function fuelPoints(range, spot, marginMs = 0) {
-    const json = await http(ELEXON, fuelsUrl(range, spot));
-    return parseFuels(json, { fromMs: range.fromMs - marginMs, toMs: range.toMs + marginMs });
+  async function elexonPoints(urlOf, parse, range, signal) {
+    const reply = await http(ELEXON, urlOf(range), { signal });
+    return parse(reply.json, upToReply(range, reply));
+  }
+
+  /** Asks past both ends of the range, since a moment is believed or not by its neighbours. */
+  async function fuels(believed, range, { spot = false, signal }) {
+    const stepMs = spot ? SPOT_STEP_MS : HALF_HOUR_MS;
+    const marginMs = FUEL_NEIGHBOURS * stepMs;
+    const widened = { fromMs: range.fromMs - marginMs, toMs: range.toMs + marginMs };
+    const points = await elexonPoints(asked => fuelsUrl(asked, stepMs), parseFuels, widened, signal);
+    return within(range, believed(fuelMoments(points), spot));
   }
 
   return {
-    async getFrequency(range) {
-      return toReadings('frequency', parseFrequency(await http(ELEXON, frequencyUrl(range)), range), now());
+    async getFrequency(range, { signal } = {}) {
+      return toReadings('frequency', await elexonPoints(frequencyUrl, parseFrequency, range, signal), now());
     },
 
-    async getDemand(range) {
-      return toReadings('demand', parseDemand(await http(ELEXON, demandUrl(range)), range), now());
+    async getDemand(range, { signal } = {}) {
+      return toReadings('demand', await elexonPoints(demandUrl, parseDemand, range, signal), now());
     },
 
-    async getCarbon(range) {
-      const begun = { fromMs: range.fromMs, toMs: Math.min(range.toMs, now()) };
-      const replies = await Promise.all(carbonUrls(begun).map(url => http(CARBON_INTENSITY, url)));
-      return toReadings('carbon', parseCarbon(replies, begun), now());
-    },
-
-    async getGeneration(range, { spot = false, force = false } = {}) {
-      // The margin shows a dropout just outside the range, which spoils the half hour just inside.
-      const [points, estimates] = await Promise.all([
-        fuelPoints(range, spot, HALF_HOUR_MS),
-        embeddedEstimates(range, force),
-      ]);
-      return meteredMixes(points, spot).flatMap(({ timeMs, mix }) => {
-        const estimate = estimates.get(floorTo(timeMs, HALF_HOUR_MS));
-        if (!estimate || timeMs < range.fromMs || timeMs > range.toMs) return [];
-        return toGenerationInterval(timeMs, {
-          ...mix,
-          wind: mix.wind + estimate.windMW,
-          solar: estimate.solarMW,
-        });
-      });
-    },
-
-    async getInterconnectors(range, { spot = false } = {}) {
-      return linkFlows(await fuelPoints(range, spot)).map(({ timeMs, link, flowMW }) =>
-        toFlow(timeMs, link, flowMW),
+    async getCarbon(range, { signal } = {}) {
+      const widened = { ...range, fromMs: range.fromMs - CARBON_LOOK_BACK_MS };
+      const replies = await Promise.all(
+        carbonUrls(widened).map(url => http(CARBON_INTENSITY, url, { signal })),
       );
+      if (replies.length === 0) return [];
+      // Later periods come too, as forecasts, and must not pass for the half hour in progress.
+      const begun = { ...widened, toMs: Math.min(range.toMs, replies[0].repliedMs) };
+      const bodies = replies.map(reply => reply.json);
+      return toReadings('carbon', within(range, parseCarbon(bodies, begun)), now());
     },
 
-    async getPrices(date) {
-      const range = ukDayRange(date);
-      return parsePrices(await http(ELEXON, priceUrl(range)), range).map(toPricePoint);
+    async getGeneration(range, options = {}) {
+      return (await fuels(believedMixes, range, options)).map(toGenerationInterval);
     },
 
-    async getGasStorage(days) {
+    async getEstimates(range, { signal, onWait } = {}) {
+      await nesoTurn({ signal, onWait });
+      const { json } = await http(NESO, embeddedUrl(range), { signal });
+      return parseEmbedded(json, range).map(point => toEstimate(point, now()));
+    },
+
+    async getInterconnectors(range, options = {}) {
+      return (await fuels(believedFlows, range, options)).flatMap(toFlows);
+    },
+
+    async getPrices(date, { signal } = {}) {
+      return (await elexonPoints(priceUrl, parsePrices, ukDayRange(date), signal)).map(toPricePoint);
+    },
+
+    async getGasStorage(days, { signal } = {}) {
       const range = lastUkDates(days, now());
-      const json = await http(NATIONAL_GAS, GAS_URL, gasBody(range));
+      const { json } = await http(NATIONAL_GAS, GAS_URL, { body: gasBody(range), signal });
       return parseGas(json, range).map(({ timeMs, value }) => ({ date: isoDate(timeMs), stockGWh: value }));
     },
   };

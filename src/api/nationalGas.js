@@ -1,4 +1,4 @@
-import { withoutSpikes } from '../utils/gas';
+import { believedGas } from '../utils/impossible';
 import { isoDate, parseDate, parseInstant } from '../utils/isoTime';
 import { GAS_GWH } from '../utils/limits';
 import { malformedError } from './FeedError';
@@ -34,5 +34,5 @@ export function parseGas(json, range) {
       }),
     },
   );
-  return withoutSpikes(days);
+  return believedGas(days);
 }

@@ -1,26 +1,24 @@
+import { NEVER_ABORTED, sleep } from '../utils/cancel';
 import { isWithin } from '../utils/time';
 
-/** Holds requests to `calls` in any `periodMs`. One that got no reply never reached the provider, so it is not counted. */
-export function createRateLimit({ calls, periodMs, now }) {
-  let recent = [];
+/**
+ * Returns `({signal?, onWait?}) => promise`, which resolves when one more request keeps to `calls` in any `periodMs`.
+ * Every request counts, since on a phone a stalled download looks like one that never arrived.
+ */
+export function createRateLimit({ calls, periodMs, reason, now }) {
+  let recentMs = [];
 
   function waitMs() {
-    recent = recent.filter(call => isWithin(periodMs, call.timeMs, now()));
-    return recent.length < calls ? 0 : recent[0].timeMs + periodMs - now();
+    recentMs = recentMs.filter(timeMs => isWithin(periodMs, timeMs, now()));
+    return recentMs.length < calls ? 0 : recentMs[0] + periodMs - now();
   }
 
-  return {
-    isFull: () => waitMs() > 0,
-    async run(request) {
-      while (waitMs() > 0) await new Promise(resolve => setTimeout(resolve, waitMs()));
-      const call = { timeMs: now() };
-      recent.push(call);
-      try {
-        return await request();
-      } catch (error) {
-        if (error.replied === false) recent = recent.filter(other => other !== call);
-        throw error;
-      }
-    },
+  return async ({ signal = NEVER_ABORTED, onWait }) => {
+    while (waitMs() > 0) {
+      onWait?.(reason);
+      await sleep(waitMs(), signal);
+    }
+    recentMs.push(now());
+    onWait?.(null);
   };
 }

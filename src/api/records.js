@@ -1,5 +1,8 @@
 import { isoInstant } from '../utils/isoTime';
+import { LINKS } from '../utils/links';
 import { SOURCES } from '../utils/mix';
+import { DAY_MS } from '../utils/time';
+import { ukDate } from '../utils/ukTime';
 
 /**
  * GridFeed, which the live feed and the stand-in both implement. A range is `{fromMs, toMs}`, both ends
@@ -7,14 +10,17 @@ import { SOURCES } from '../utils/mix';
  *
  *   getDemand(range), getFrequency(range), getCarbon(range)
  *     Reading {id, metric, timestamp, value, unit, estimated, fetchedAt}
- *   getGeneration(range, {spot, force})
+ *   getGeneration(range), metered only, so with no solar or small wind
  *     GenerationInterval {timestamp, windMW, solarMW, gasMW, nuclearMW, biomassMW, hydroMW, otherMW, estimated}
- *   getInterconnectors(range, {spot})
+ *   getEstimates(range), of solar and small wind, which may run ahead of the clock
+ *     Estimate {timestamp, windMW, solarMW, provisional}
+ *   getInterconnectors(range)
  *     InterconnectorFlow {timestamp, countryCode (null if unknown), linkName, flowMW (import > 0), estimated}
  *   getPrices(ukDate)    PricePoint {timestamp, priceGBPperMWh}
  *   getGasStorage(days)  GasStorageDay {date, stockGWh}
  *
- * `spot` asks for 5-minute snapshots rather than half hours; `force` renews estimates that are still fresh.
+ * Each also takes `{signal, spot, onWait}`. `signal` cancels it. `spot` asks for generation or flows every 5 minutes
+ * rather than by the half hour. `onWait(reason)` hears of a wait for a provider's rate limit, and null when it ends.
  */
 
 const UNITS = { demand: 'MW', frequency: 'Hz', carbon: 'gCO2/kWh' };
@@ -29,18 +35,28 @@ export function toReadings(metric, points, nowMs) {
   });
 }
 
-/** Always estimated: solar and small wind are not metered. */
-export const toGenerationInterval = (timeMs, mix) => ({
+export const toGenerationInterval = ({ timeMs, mix }) => ({
   timestamp: isoInstant(timeMs),
   ...Object.fromEntries(SOURCES.map(({ id }) => [`${id}MW`, mix[id]])),
-  estimated: true,
-});
-
-export const toFlow = (timeMs, link, flowMW) => ({
-  timestamp: isoInstant(timeMs),
-  ...link,
-  flowMW,
   estimated: false,
 });
+
+/** A day's estimates are a forecast until they are rewritten, at some time on the day after. */
+export const toEstimate = ({ timeMs, windMW, solarMW }, nowMs) => ({
+  timestamp: isoInstant(timeMs),
+  windMW,
+  solarMW,
+  provisional: ukDate(timeMs + DAY_MS) >= ukDate(nowMs),
+});
+
+/** From MW by Elexon's code for each link. */
+export const toFlows = ({ timeMs, flows }) =>
+  Object.entries(flows).map(([code, flowMW]) => ({
+    timestamp: isoInstant(timeMs),
+    countryCode: LINKS[code]?.countryCode ?? null,
+    linkName: LINKS[code]?.linkName ?? code,
+    flowMW,
+    estimated: false,
+  }));
 
 export const toPricePoint = ({ timeMs, value }) => ({ timestamp: isoInstant(timeMs), priceGBPperMWh: value });

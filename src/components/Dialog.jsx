@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { SPACE, themedStyles } from './theme';
 
 /** Asks before one action. It is on screen for as long as it is rendered. */
-export function Dialog({ title, confirmLabel, onConfirm, onCancel, children }) {
+export function Dialog({ title, confirmLabel, onConfirm, onCancel, onShow, children }) {
   const styles = useStyles();
   return (
     <Modal
@@ -14,6 +14,7 @@ export function Dialog({ title, confirmLabel, onConfirm, onCancel, children }) {
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onCancel}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">

@@ -2,15 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { SPACE } from './theme';
 
-/** A number with its unit, smaller, on the same baseline. */
-export function Figure({ figure, unit, variant = 'figure', muted = false }) {
+/** A number with its unit and any `words` that finish the phrase, smaller, on the same baseline. */
+export function Figure({ figure, unit, words, variant = 'figure', muted = false }) {
   return (
     <View style={styles.figure}>
       <Text variant={variant} tone={muted ? 'muted' : 'ink'}>
         {figure}
       </Text>
       <Text variant={variant === 'stat' ? 'caption' : 'body'} tone="muted">
-        {unit}
+        {words ? `${unit} ${words}` : unit}
       </Text>
     </View>
   );

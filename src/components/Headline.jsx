@@ -1,15 +1,14 @@
-import { formatFigure } from '../utils/units';
 import { Chip, StaleChip } from './Chip';
 import { Figure } from './Figure';
 import { Row } from './layout';
 import { Text } from './Text';
 
 /** A feed's newest value with everything that qualifies it. `chip` says what the value means. */
-export function Headline({ stored, unit, asOf, chip, estimated, stale, muted, variant }) {
+export function Headline({ shown, asOf, chip, estimated, stale, muted, variant }) {
   return (
     <>
       <Row spread>
-        <Figure figure={formatFigure(stored, unit)} unit={unit.symbol} variant={variant} muted={muted} />
+        <Figure {...shown} variant={variant} muted={muted} />
         <Row>
           {stale && <StaleChip />}
           {chip}

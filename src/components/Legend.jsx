@@ -3,13 +3,13 @@ import { Row, Swatch } from './layout';
 import { Text } from './Text';
 import { SPACE } from './theme';
 
-/** `entries` are `{name, color}`. */
+/** `entries` are `{name, color}`, or `{name, mark}` to show something other than a swatch. */
 export function Legend({ entries }) {
   return (
     <Row style={styles.legend}>
-      {entries.map(({ name, color }) => (
+      {entries.map(({ name, color, mark }) => (
         <Row key={name} style={styles.entry}>
-          <Swatch color={color} />
+          {mark ?? <Swatch color={color} />}
           <Text variant="small" tone="muted" style={styles.name}>
             {name}
           </Text>

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sharePct, SOURCES } from '../utils/mix';
+import { lowCarbonPct, sharesPct, SOURCES, totalMW } from '../utils/mix';
 import { formatQuantity, MEGAWATTS, PERCENT } from '../utils/units';
 import { Row, Swatch, TableRow } from './layout';
 import { Text, useTypeStyle } from './Text';
 import { useColors } from './theme';
 
-export function MixLine({ name, color, outputMW, percent, variant = 'cell' }) {
+function MixLine({ name, color, outputMW, percent, variant = 'cell' }) {
   const percentWidth = useTypeStyle(variant).fontSize * 3.8;
   return (
     <TableRow>
@@ -26,9 +26,16 @@ export function MixLine({ name, color, outputMW, percent, variant = 'cell' }) {
 
 export const MixTable = memo(function MixTable({ mix }) {
   const colors = useColors();
-  return SOURCES.map(({ id, name }) => (
-    <MixLine key={id} name={name} color={colors.sources[id]} outputMW={mix[id]} percent={sharePct(mix, id)} />
-  ));
+  const shares = sharesPct(mix);
+  return (
+    <>
+      {SOURCES.map(({ id, name }) => (
+        <MixLine key={id} name={name} color={colors.sources[id]} outputMW={mix[id]} percent={shares[id]} />
+      ))}
+      <MixLine name="Total" outputMW={totalMW(mix)} percent={100} variant="total" />
+      <MixLine name="Low-carbon" percent={lowCarbonPct(mix)} variant="total" />
+    </>
+  );
 });
 
 const styles = StyleSheet.create({ numbers: { marginLeft: 'auto' }, percent: { alignItems: 'flex-end' } });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -7,8 +8,9 @@ import { SPACE, themedStyles } from './theme';
 /** Something to know about the figures nearby, with its cause in `detail`. */
 export function Notice({ icon = 'information-outline', message, detail, onRetry }) {
   const styles = useStyles();
+  const live = useAnnouncement([message, detail].filter(Boolean).join(' '));
   return (
-    <View style={styles.notice} aria-live="polite">
+    <View style={styles.notice} {...live}>
       <Icon name={icon} />
       <View style={styles.words}>
         <Text variant="small">{message}</Text>

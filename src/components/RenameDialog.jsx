@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
-import { clipLabel, MAX_LABEL_CHARACTERS } from '../utils/label';
+import { labelLength, limitEdit, MAX_LABEL_CHARACTERS } from '../utils/label';
 import { Dialog } from './Dialog';
 import { Row } from './layout';
 import { Text, useTypeStyle } from './Text';
@@ -10,9 +10,19 @@ import { SPACE, themedStyles, TOUCH_PX } from './theme';
 export function RenameDialog({ label, error, onSave, onCancel }) {
   const styles = useStyles();
   const typeStyle = useTypeStyle('body');
-  const [{ text, length }, setDraft] = useState(() => clipLabel(label ?? ''));
+  const [text, setText] = useState(label ?? '');
+  const length = labelLength(text);
+  const input = useRef(null);
+  // Android's Modal cannot take focus until it is shown, so `autoFocus` opens no keyboard there.
+  const focus = () => input.current?.focus();
   return (
-    <Dialog title="Rename snapshot" confirmLabel="Save" onConfirm={() => onSave(text)} onCancel={onCancel}>
+    <Dialog
+      title="Rename snapshot"
+      confirmLabel="Save"
+      onConfirm={() => onSave(text)}
+      onCancel={onCancel}
+      onShow={focus}
+    >
       <Row spread>
         <Text variant="label" tone="muted">
           Label
@@ -23,12 +33,12 @@ export function RenameDialog({ label, error, onSave, onCancel }) {
       </Row>
       <TextInput
         aria-label="Label"
-        autoFocus
+        ref={input}
         allowFontScaling={false}
         returnKeyType="done"
         style={[typeStyle, styles.input]}
         value={text}
-        onChangeText={typed => setDraft(clipLabel(typed))}
+        onChangeText={typed => setText(limitEdit(text, typed))}
         onSubmitEditing={() => onSave(text)}
       />
       {error && (

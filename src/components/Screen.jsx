@@ -7,8 +7,8 @@ import { SPACE, themedStyles, useColors } from './theme';
 
 const MAX_CONTENT_PX = 640;
 
-/** The header, over whatever scrolls. */
-export function Frame({ title, onBack, action, children }) {
+/** The header, with a line of `status` under it, over whatever scrolls. */
+export function Frame({ title, onBack, action, status, children }) {
   const styles = useScreenStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
@@ -20,13 +20,14 @@ export function Frame({ title, onBack, action, children }) {
         </Text>
         {action}
       </View>
+      <View style={styles.rule}>{status}</View>
       {children}
     </View>
   );
 }
 
 /** A scrolling page. With `onBack` it covers the tab bar, so it keeps clear of the home bar itself. */
-export function Screen({ onRefresh, children, ...frame }) {
+export function Screen({ onRefresh, stickyIndex, children, ...frame }) {
   const styles = useScreenStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
@@ -42,9 +43,18 @@ export function Screen({ onRefresh, children, ...frame }) {
     <Frame {...frame}>
       <ScrollView
         testID="page"
+        stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}
         contentContainerStyle={[styles.content, frame.onBack && { paddingBottom: SPACE.xl + bottom }]}
         refreshControl={
-          onRefresh && <RefreshControl refreshing={pulled} onRefresh={onPull} tintColor={colors.pen} />
+          onRefresh && (
+            <RefreshControl
+              refreshing={pulled}
+              onRefresh={onPull}
+              tintColor={colors.pen}
+              colors={[colors.pen]}
+              progressBackgroundColor={colors.panel}
+            />
+          )
         }
       >
         {children}
@@ -58,11 +68,10 @@ export const useScreenStyles = themedStyles(colors => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 52,
+    minHeight: 48,
     paddingHorizontal: SPACE.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.rule,
   },
+  rule: { borderBottomWidth: 1, borderBottomColor: colors.rule },
   title: { flex: 1 },
   inset: { paddingLeft: SPACE.s },
   content: {

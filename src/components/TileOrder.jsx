@@ -38,7 +38,8 @@ export function TileOrder({ tiles, onMove, onShow }) {
         {title}
       </Text>
       <Switch
-        aria-label={`Show ${title}`}
+        accessibilityLabel={`Show ${title}`}
+        style={styles.switch}
         value={visible}
         trackColor={{ false: colors.muted, true: colors.pen }}
         thumbColor={colors.thumb}
@@ -75,4 +76,6 @@ const useStyles = themedStyles(colors => ({
   },
   handle: { width: TOUCH_PX, height: TOUCH_PX + SPACE.xs, alignItems: 'center', justifyContent: 'center' },
   title: { flex: 1 },
+  // iOS gives a switch an alignment of its own, at the top.
+  switch: { alignSelf: 'center' },
 }));

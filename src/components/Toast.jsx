@@ -4,11 +4,14 @@ import { Text } from './Text';
 import { SPACE, themedStyles, TOUCH_PX } from './theme';
 import { Touchable } from './Touchable';
 
-export function Toast({ message, action, bottomPx }) {
+/** `action` is `{label, onPress}`. Without one, touches pass through. */
+export function Toast({ message, action }) {
   const styles = useStyles();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
-    <View style={[styles.toast, { bottom: bottomPx + SPACE.s }, !action && styles.passive]}>
+    <View style={[styles.toast, !action && styles.passive]}>
       <Text variant="small" tone="panel" style={styles.message}>
         {message}
       </Text>
@@ -24,15 +27,7 @@ export function Toast({ message, action, bottomPx }) {
 }
 
 const useStyles = themedStyles(colors => ({
-  toast: {
-    position: 'absolute',
-    left: SPACE.m,
-    right: SPACE.m,
-    minHeight: TOUCH_PX,
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: colors.ink,
-  },
+  toast: { minHeight: TOUCH_PX, flexDirection: 'row', alignItems: 'center', backgroundColor: colors.ink },
   passive: { pointerEvents: 'none' },
   message: { flex: 1, padding: SPACE.m },
   action: { paddingHorizontal: SPACE.l },

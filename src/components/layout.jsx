@@ -23,10 +23,10 @@ export function Panel({ title, children, style, ...props }) {
 }
 
 /** A line of a table, under a rule, read out as one. */
-export function TableRow({ children, ...props }) {
+export function TableRow({ children, style, ...props }) {
   const styles = useStyles();
   return (
-    <Row spread accessible style={styles.tableRow} {...props}>
+    <Row spread accessible style={[styles.tableRow, style]} {...props}>
       {children}
     </Row>
   );

@@ -2,7 +2,7 @@ import { CarbonMarks } from '../components/charts/CarbonMarks';
 import { Legend } from '../components/Legend';
 import { Text } from '../components/Text';
 import { useColors } from '../components/theme';
-import { CARBON_BANDS, carbonBand } from '../utils/carbon';
+import { CARBON_BANDS, carbonBand, describeBandLimits } from '../utils/carbon';
 import { GRAMS_PER_KWH } from '../utils/units';
 import { DetailScreen } from './parts/DetailScreen';
 import { RangePanel, useRangeView } from './parts/RangePanel';
@@ -18,9 +18,14 @@ export function CarbonDetail() {
   const view = useRangeView('carbon', 'grams');
   const colors = useColors();
   return (
-    <DetailScreen feedId="carbon" refetchHistory={view.refetch}>
+    <DetailScreen feedId="carbon">
       <RangePanel view={view} measure={MEASURE}>
-        <Legend entries={CARBON_BANDS.map(({ id, name }) => ({ name, color: colors.carbon[id] }))} />
+        <Legend
+          entries={CARBON_BANDS.map(band => ({
+            name: `${band.name} ${describeBandLimits(band)}`,
+            color: colors.carbon[band.id],
+          }))}
+        />
       </RangePanel>
       <Text variant="small" tone="muted">
         Each half hour is a forecast until its actual figure is published, shortly after it ends.

@@ -1,16 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../components/Button';
 import { Choice } from '../components/Choice';
-import { EmptyState, Notice } from '../components/Notice';
+import { EmptyState } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { SnapshotRow } from '../components/SnapshotRow';
-import { useRefresh, useSnapshots } from '../stores/hooks';
-import { useEarlierConditions } from '../stores/moment';
-import { METRICS } from '../utils/conditions';
-import { parseInstant } from '../utils/isoTime';
+import { SPACE } from '../components/theme';
+import { FEED_IDS } from '../stores/feeds';
+import { useServices, useSnapshots } from '../stores/hooks';
 import { DAY_MS } from '../utils/time';
-import { CacheBanner } from './parts/CacheBanner';
-import { Comparison } from './parts/Comparison';
+import { ColumnHeads, EarlierComparison, SavedComparison } from './parts/Comparison';
+import { DataStatus, StorageProblem } from './parts/DataStatus';
 import { NO_SNAPSHOTS } from './Snapshots';
 
 const OPTIONS = [
@@ -19,57 +20,72 @@ const OPTIONS = [
   { value: 'snapshot', label: 'Snapshot' },
 ];
 
-function WithEarlier({ label, agoMs }) {
-  const { timeMs, conditions, loading, error, retry } = useEarlierConditions(agoMs, useIsFocused());
-  const offline = useRefresh(state => state.offline);
-  const incomplete = METRICS.some(({ field }) => conditions[field] === null);
+function ChosenSnapshot({ snapshot, hasAny, onPick }) {
+  if (!hasAny) return <EmptyState icon="bookmark-outline" message={NO_SNAPSHOTS} />;
+  if (!snapshot) {
+    return (
+      <EmptyState icon="bookmark-off-outline" message="The snapshot you chose has been deleted.">
+        <Button primary label="Pick a snapshot" onPress={onPick} />
+      </EmptyState>
+    );
+  }
   return (
-    <>
-      {incomplete && loading && <Notice icon="progress-download" message="Loading earlier readings…" />}
-      {incomplete && !loading && (offline || error) && (
-        <Notice
-          message="Some earlier readings are not loaded."
-          detail={offline ? 'You are offline.' : error}
-          onRetry={retry}
-        />
-      )}
-      <Comparison then={conditions} thenName={label} thenMs={timeMs} />
-    </>
-  );
-}
-
-function WithSnapshot({ snapshotId, onPick }) {
-  const snapshot = useSnapshots(({ items }) => items.find(item => item.id === snapshotId) ?? items[0]);
-  if (!snapshot) return <EmptyState icon="bookmark-outline" message={NO_SNAPSHOTS} />;
-  return (
-    <>
-      <SnapshotRow
-        testID="pick-snapshot"
-        snapshot={snapshot}
-        icon="chevron-down"
-        accessibilityHint="Picks another snapshot"
-        onPress={onPick}
-      />
-      <Comparison then={snapshot} thenName="Snapshot" thenMs={parseInstant(snapshot.createdAt)} />
-    </>
+    <SnapshotRow
+      testID="pick-snapshot"
+      snapshot={snapshot}
+      icon="chevron-down"
+      accessibilityHint="Picks another snapshot"
+      onPress={onPick}
+    />
   );
 }
 
 export function Compare({ navigation, route }) {
+  const { manual, schedule } = useServices();
   const [choice, setChoice] = useState(OPTIONS[0].value);
   const { label, agoMs } = OPTIONS.find(option => option.value === choice);
+  const items = useSnapshots(state => state.items);
+  const chosenId = route.params?.snapshotId ?? items[0]?.id;
+  const snapshot = items.find(item => item.id === chosenId);
+  const onRefresh = () => manual.refresh();
+
+  useFocusEffect(useCallback(() => schedule.refillIfCleared(), [schedule]));
+  // Once shown, a snapshot stays the choice, so that no other takes its place unasked.
+  useEffect(() => {
+    if (!agoMs && chosenId) navigation.setParams({ snapshotId: chosenId });
+  }, [agoMs, chosenId, navigation]);
+
+  const rows = FEED_IDS.map(id =>
+    agoMs ? (
+      <EarlierComparison key={id} feedId={id} agoMs={agoMs} />
+    ) : (
+      <SavedComparison key={id} feedId={id} snapshot={snapshot} />
+    ),
+  );
+  const canCompare = Boolean(agoMs || snapshot);
   return (
-    <Screen title="Compare">
-      <Choice label="Compare now with" options={OPTIONS} value={choice} onChange={setChoice} />
-      <CacheBanner />
-      {agoMs ? (
-        <WithEarlier label={label} agoMs={agoMs} />
-      ) : (
-        <WithSnapshot
-          snapshotId={route.params?.snapshotId}
-          onPick={() => navigation.navigate('pickSnapshot')}
-        />
-      )}
+    <Screen
+      title="Compare"
+      action={<IconButton label="Refresh" icon="refresh" onPress={onRefresh} />}
+      status={<DataStatus />}
+      stickyIndex={1}
+      onRefresh={onRefresh}
+    >
+      <View style={styles.choices}>
+        <StorageProblem />
+        <Choice label="Compare now with" options={OPTIONS} value={choice} onChange={setChoice} />
+        {!agoMs && (
+          <ChosenSnapshot
+            snapshot={snapshot}
+            hasAny={items.length > 0}
+            onPick={() => navigation.navigate('pickSnapshot', { chosenId })}
+          />
+        )}
+      </View>
+      <View>{canCompare && <ColumnHeads thenName={label} />}</View>
+      {canCompare && rows}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ choices: { gap: SPACE.s } });

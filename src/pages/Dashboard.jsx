@@ -6,37 +6,37 @@ import { Row } from '../components/layout';
 import { EmptyState } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { FEED_IDS } from '../stores/feeds';
-import { useCache, useRefresh, useServices, useSettings } from '../stores/hooks';
-import { CacheBanner } from './parts/CacheBanner';
+import { useCache, useOffline, useRefresh, useServices, useSettings } from '../stores/hooks';
+import { DataStatus, StorageProblem } from './parts/DataStatus';
 import { FeedTile } from './parts/FeedTile';
 import { SaveSnapshot } from './parts/SaveSnapshot';
 
 export function Dashboard({ navigation }) {
-  const { refresh, refreshManually } = useServices();
+  const { manual, schedule } = useServices();
   const tiles = useSettings(state => state.tiles).filter(tile => tile.visible);
   const hasData = useCache(state => FEED_IDS.some(id => state.status[id].latest !== null));
-  const offline = useRefresh(state => state.offline);
-  const loading = useRefresh(state => state.loadingIds.length > 0);
-  const onRefresh = () => refreshManually(refresh.everything);
+  const offline = useOffline();
+  const loading = useRefresh(state => FEED_IDS.some(id => state.feeds[id].loading));
+  const onRefresh = () => manual.refresh();
 
-  useFocusEffect(useCallback(() => refresh.refillIfCleared(), [refresh]));
+  useFocusEffect(useCallback(() => schedule.refillIfCleared(), [schedule]));
 
   if (offline && !hasData) {
     return (
-      <Screen title="Britain’s grid" onRefresh={refresh.everything}>
+      <Screen title="Britain’s grid" onRefresh={() => manual.retry()}>
         <EmptyState icon="cloud-off-outline" message="No data yet. Connect to load the grid">
-          <Button primary label="Retry" busy={loading} onPress={refresh.everything} />
+          <Button primary label="Retry" busy={loading} onPress={() => manual.retry()} />
         </EmptyState>
       </Screen>
     );
   }
   return (
-    <Screen title="Britain’s grid" onRefresh={onRefresh}>
+    <Screen title="Britain’s grid" status={<DataStatus />} onRefresh={onRefresh}>
       <Row>
         <Button testID="refresh" label="Refresh" icon="refresh" style={styles.button} onPress={onRefresh} />
-        <SaveSnapshot hasData={hasData} style={styles.button} />
+        <SaveSnapshot style={styles.button} />
       </Row>
-      <CacheBanner />
+      <StorageProblem />
       {tiles.map(({ tileId }) => (
         <FeedTile key={tileId} feedId={tileId} />
       ))}

@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeProviders } from '../../test/fakeProviders';
 import { createMemoryStorage } from '../../test/memoryStorage';
 import { openApp, openTile, press, tap, textOf, wait } from '../../test/openApp';
-import { lastMs, openStores, withFakeClock } from '../../test/openStores';
+import { openStores, withFakeClock } from '../../test/openStores';
 import { FEED_IDS } from '../stores/feeds';
 import { DAY_MS, MINUTE_MS } from '../utils/time';
 
@@ -43,7 +43,7 @@ test('on opening, the banner dates the cache and old values are marked, until th
 
 test('start-up reads no history beyond the frequency tile’s hour', async () => {
   const full = await openStores();
-  for (const id of FEED_IDS) await full.history.load(id, lastMs(7 * DAY_MS));
+  for (const id of FEED_IDS) await full.visit(id, 7 * DAY_MS);
   full.setForeground(false);
   await wait(0);
   const storage = createMemoryStorage(full.storage.contents());

@@ -10,7 +10,7 @@ export function DemandDetail() {
   const demandUnit = useSettings(state => state.demandUnit);
   const measure = useMemo(() => ({ name: 'Demand', unit: DEMAND_UNITS[demandUnit] }), [demandUnit]);
   return (
-    <DetailScreen feedId="demand" refetchHistory={view.refetch}>
+    <DetailScreen feedId="demand">
       <RangePanel view={view} measure={measure} />
       <Text variant="small" tone="muted">
         National demand for each half hour. It is net of small solar and wind, so it will not match total

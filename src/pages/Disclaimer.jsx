@@ -10,7 +10,8 @@ import { SavedProblem } from './parts/SavedProblem';
 
 export function Disclaimer() {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const sides = { paddingLeft: SPACE.l + left, paddingRight: SPACE.l + right };
   const { settings } = useServices();
   const problem = useSettings(state => state.problem);
   return (
@@ -23,7 +24,7 @@ export function Disclaimer() {
             Great Britain’s electricity grid and gas storage
           </Text>
         </View>
-        <View style={styles.sheet}>
+        <View style={[styles.sheet, sides]}>
           <Text variant="title" role="heading">
             Before you start
           </Text>
@@ -31,7 +32,7 @@ export function Disclaimer() {
           <SavedProblem what="settings" problem={problem} />
         </View>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: SPACE.l + bottom }]}>
+      <View style={[styles.footer, sides, { paddingBottom: SPACE.l + bottom }]}>
         <Button primary label="I understand" onPress={() => settings.change({ disclaimerAccepted: true })} />
       </View>
     </View>
@@ -44,11 +45,11 @@ const useStyles = themedStyles(colors => ({
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl, gap: SPACE.xs },
   centred: { textAlign: 'center' },
   sheet: {
-    padding: SPACE.l,
+    paddingVertical: SPACE.l,
     gap: SPACE.m,
     borderTopWidth: 1,
     borderTopColor: colors.rule,
     backgroundColor: colors.panel,
   },
-  footer: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s, backgroundColor: colors.panel },
+  footer: { paddingTop: SPACE.s, backgroundColor: colors.panel },
 }));

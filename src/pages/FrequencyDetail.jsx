@@ -2,7 +2,9 @@ import { BandTimes } from '../components/BandTimes';
 import { BandedTrace, BandShading, ReferenceLines } from '../components/charts/FrequencyMarks';
 import { Panel } from '../components/layout';
 import { Text } from '../components/Text';
-import { useClock, useFeed, useSettings } from '../stores/hooks';
+import { FEEDS } from '../stores/feeds';
+import { useFeed, useSettings } from '../stores/hooks';
+import { TOP_UP_SETTING_MINUTES } from '../stores/schedule';
 import { frequencyAxis } from '../utils/chart/valueAxis';
 import { frequencyStatus, secondsByStatus, STATUS_NAMES } from '../utils/frequency';
 import { staleReason } from '../utils/freshness';
@@ -36,9 +38,8 @@ const MEASURE = {
 function StaleReason() {
   const feed = useFeed('frequency');
   const refreshMinutes = useSettings(state => state.refreshMinutes);
-  const reason = useClock(
-    ({ nowMs }) => feed.stale && staleReason({ ...feed, timeMs: feed.latest.timeMs, nowMs, refreshMinutes }),
-  );
+  const toppedUp = refreshMinutes === TOP_UP_SETTING_MINUTES;
+  const reason = feed.stale && staleReason(FEEDS.frequency, { ...feed, refreshMinutes, toppedUp });
   return reason && <Text variant="small">{reason}</Text>;
 }
 
@@ -65,10 +66,10 @@ const EXPLANATION = (
 export function FrequencyDetail() {
   const view = useRangeView('frequency', 'milliHz');
   return (
-    <DetailScreen feedId="frequency" aside={STALE_REASON} refetchHistory={view.refetch}>
+    <DetailScreen feedId="frequency" aside={STALE_REASON}>
       <RangePanel view={view} measure={MEASURE} />
       {view.summary && (
-        <BandTimes secondsByStatus={secondsByStatus(view.summary)} partial={view.missingMs > 0} />
+        <BandTimes secondsByStatus={secondsByStatus(view.summary)} partial={view.unloaded.length > 0} />
       )}
       {EXPLANATION}
     </DetailScreen>

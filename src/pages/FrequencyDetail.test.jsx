@@ -123,19 +123,18 @@ test('history shows its progress, says when it is partial, and completes on Retr
   await openDetail({ providers });
   const held = holdReplies(providers, 'frequency');
   await tap('range-7d');
-  expect(textOf()).toContain('Loading: 1 of 7 days');
-  for (const i of [0, 1, 2]) {
-    held[i].release();
-    await wait(0);
-  }
-  expect(textOf()).toContain('Loading: 2 of 7 days');
-  for (const { reply, release } of held.slice(3)) {
-    reply.status = 500;
+  expect(textOf()).toContain('Loading: 1 d of 7 days');
+  held[0].release();
+  await wait(0);
+  expect(textOf()).toContain('Loading: 2 d of 7 days');
+  for (const { reply, release } of held.slice(1)) {
+    reply.status = 403;
     release();
   }
   providers.heal();
-  await wait(3 * MINUTE_MS);
-  expect(textOf()).toMatch(/Partly loaded: 2 of 7 days\. .*HTTP 500.* Retry Lowest reading/);
+  await wait(MINUTE_MS);
+  expect(textOf()).toMatch(/Partly loaded: 2 d of 7 days\. .*HTTP 403.* Retry Lowest reading/);
+  expect(inChart().getByTestId('not-loaded')).toBeOnTheScreen();
   expect(textOf()).not.toContain('Unavailable');
   await press('Retry');
   expect(textOf()).not.toMatch(/Partly loaded|Loading/);
@@ -156,7 +155,7 @@ test('leaving the screen stops the load, and loaded history opens offline', asyn
   await openTile('frequency');
   await tap('range-30d');
   expect(textOf('stat-min')).toContain('05:42:15 49.400');
-  expect(textOf()).toMatch(/Partly loaded: 1 of 30 days\. .*You are offline/);
+  expect(textOf()).toMatch(/Partly loaded: 1 d of 30 days\. .*You are offline/);
   expect(held).toHaveLength(2);
 });
 
@@ -173,6 +172,7 @@ test('pulling down refetches the range and brings in an old revision', async () 
   const app = await openDetail({ grid: { frequencyHz: () => 50 } });
   app.grid.frequencyHz = timeMs => oneDip(timeMs + 12 * HOUR_MS);
   await act(() => screen.getByTestId('page').props.refreshControl.props.onRefresh());
+  await wait(0);
   expect(textOf('stat-min')).toContain('49.400');
 });
 

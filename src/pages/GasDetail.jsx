@@ -1,16 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { GasChart } from '../components/charts/GasChart';
 import { Panel, TableRow } from '../components/layout';
 import { Text } from '../components/Text';
 import { FEEDS } from '../stores/feeds';
 import { useFeed } from '../stores/hooks';
-import { useSeries, useStoredRange } from '../stores/rangeHooks';
+import { useReadings, useRollingLoad, useRollingRange } from '../stores/rangeHooks';
 import { formatSigned } from '../utils/formatNumber';
 import { formatDate } from '../utils/formatTime';
-import { ninetyDays, withoutSpikes, yearOnYear } from '../utils/gas';
+import { ninetyDays, yearOnYear } from '../utils/gas';
+import { believedGas } from '../utils/impossible';
 import { pointsIn } from '../utils/series';
+import { clipSpans, slotSpan } from '../utils/spans';
+import { DAY_MS } from '../utils/time';
 import { formatQuantity, GIGAWATT_HOURS } from '../utils/units';
+import { Coverage } from './parts/Coverage';
 import { DetailScreen } from './parts/DetailScreen';
+
+/** Within what a refresh asks for, so that one request serves the screen. */
+const HISTORY_MS = FEEDS.gas.recentMs - DAY_MS;
 
 function Line({ name, children }) {
   return (
@@ -21,18 +29,14 @@ function Line({ name, children }) {
   );
 }
 
-function Stock({ latest }) {
-  const range = useMemo(
-    () => ({ fromMs: latest.timeMs - FEEDS.gas.keepMs, toMs: latest.timeMs }),
-    [latest.timeMs],
-  );
-  const read = useStoredRange('gas', range);
-  const series = useSeries('gas', 'gwh', range);
-  // A spike cached while it was among the newest days is left out of later replies, but that erases nothing.
-  const days = useMemo(() => withoutSpikes(pointsIn(series, range)), [series, range]);
+function Stock({ latest, load }) {
+  const { series, range, unloaded } = useReadings('gas', 'gwh', useRollingRange('gas', HISTORY_MS));
+  // A reply leaves out a false day, but that erases nothing already cached.
+  const days = useMemo(() => believedGas(pointsIn(series, range)), [series, range]);
   const newest = { timeMs: latest.timeMs, value: latest.values.gwh };
   const change = yearOnYear(days, newest);
-  if (!read) return <Text tone="muted">Loading…</Text>;
+  const chart = ninetyDays(days, latest.timeMs);
+  if (days.length === 0 && load.loading) return <Text tone="muted">Loading…</Text>;
   return (
     <>
       <Panel title="Against last year" testID="year-on-year">
@@ -50,7 +54,16 @@ function Stock({ latest }) {
         )}
       </Panel>
       <Panel title="Last 90 days, GWh">
-        <GasChart {...ninetyDays(days, latest.timeMs)} />
+        <GasChart {...chart} />
+        <Coverage
+          feedId="gas"
+          name="90 days"
+          noun="figure"
+          range={chart.range}
+          summary={{ count: chart.thisYear.filter(stock => stock !== null).length }}
+          unloaded={clipSpans(unloaded, slotSpan(chart.range, FEEDS.gas.stepMs))}
+          load={load}
+        />
       </Panel>
     </>
   );
@@ -58,9 +71,10 @@ function Stock({ latest }) {
 
 export function GasDetail() {
   const { latest } = useFeed('gas');
+  const load = useRollingLoad('gas', HISTORY_MS, useIsFocused());
   return (
     <DetailScreen feedId="gas">
-      {latest && <Stock latest={latest} />}
+      {latest && <Stock latest={latest} load={load} />}
       <Text variant="small" tone="muted">
         Each day’s opening stock in medium- and long-range storage, without LNG. It is published at about
         16:00.

@@ -3,30 +3,28 @@ import { Donut } from '../components/charts/Donut';
 import { MixChart } from '../components/charts/MixChart';
 import { Chip } from '../components/Chip';
 import { Panel, Row } from '../components/layout';
-import { MixLine, MixTable } from '../components/MixTable';
+import { MixTable } from '../components/MixTable';
 import { Text } from '../components/Text';
 import { useFeed } from '../stores/hooks';
-import { useRows } from '../stores/rangeHooks';
-import { lowCarbonPct, renewablesBeatGas, windAndSolarLead } from '../utils/mix';
+import { useRows, useUnloaded } from '../stores/rangeHooks';
+import { describeLead, lowCarbonPct, renewablesBeatGas } from '../utils/mix';
 import { DAY_MS } from '../utils/time';
 import { PERCENT } from '../utils/units';
+import { whyEmpty } from './parts/Coverage';
 import { DetailScreen } from './parts/DetailScreen';
-import { RangePanel, useRangeView, whyNoReadings } from './parts/RangePanel';
+import { RangePanel, useRangeView } from './parts/RangePanel';
 
 const MEASURE = { name: 'Low-carbon share', unit: PERCENT };
 
 function MixNow({ mix, muted }) {
-  const tone = muted ? 'muted' : 'normal';
   return (
     <>
       <Donut mix={mix} muted={muted} />
       <Row>
-        {windAndSolarLead(mix) ? (
-          <Chip label="Wind and solar lead" tone={tone} />
-        ) : (
-          <Chip label="Wind and solar do not lead" />
-        )}
-        {renewablesBeatGas(mix) && <Chip label="Renewables leading" tone={tone} />}
+        {renewablesBeatGas(mix) && <Chip label="Renewables leading" tone={muted ? 'muted' : 'normal'} />}
+        <Text variant="small" tone={muted ? 'muted' : 'ink'}>
+          {describeLead(mix)}
+        </Text>
       </Row>
     </>
   );
@@ -39,23 +37,19 @@ export function GenerationDetail() {
   const { toMs } = view.range;
   const lastDay = useMemo(() => ({ fromMs: toMs - DAY_MS, toMs }), [toMs]);
   const rows = useRows('generation', lastDay);
+  const unloaded = useUnloaded('generation', lastDay);
   return (
-    <DetailScreen
-      feedId="generation"
-      aside={mix && <MixNow mix={mix} muted={muted} />}
-      refetchHistory={view.refetch}
-    >
+    <DetailScreen feedId="generation" aside={mix && <MixNow mix={mix} muted={muted} />}>
       <Panel title="Last 24 hours, GW">
         {rows.length > 0 ? (
-          <MixChart rows={rows} range={lastDay} />
+          <MixChart rows={rows} range={lastDay} unloaded={unloaded} />
         ) : (
-          <Text tone="muted">{whyNoReadings(view)}</Text>
+          <Text tone="muted">{whyEmpty({ ...view, unloaded })}</Text>
         )}
       </Panel>
       {mix && (
         <Panel title="Latest output by source" testID="mix-table">
           <MixTable mix={mix} />
-          <MixLine name="Low-carbon" percent={lowCarbonPct(mix)} variant="strong" />
         </Panel>
       )}
       <RangePanel title="Low-carbon share" view={view} measure={MEASURE} chartTestID="low-carbon-chart" />

@@ -2,60 +2,93 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Panel, Row, TableRow } from '../components/layout';
 import { EmptyState } from '../components/Notice';
-import { Text } from '../components/Text';
+import { Text, useTypeStyle } from '../components/Text';
+import { SPACE, useColors } from '../components/theme';
+import { FEEDS } from '../stores/feeds';
 import { useFeed } from '../stores/hooks';
-import { isStale } from '../utils/freshness';
-import { describeFlow, flowDirection, linksByMagnitude, netImportMW } from '../utils/links';
+import { isSourceLate } from '../utils/freshness';
+import {
+  describeFlow,
+  describeLinkCount,
+  flowDirection,
+  linksByMagnitude,
+  netImportMW,
+} from '../utils/links';
 import { DetailScreen } from './parts/DetailScreen';
 
-function FlowRow({ name, detail, flowMW, tone, testID }) {
+/** "Export 1,000 MW" in ems, so that the arrows before it line up. */
+const FLOW_EMS = 8;
+
+function FlowRow({ name, detail, flowMW, tone, variant = 'cell', ...props }) {
+  const minWidth = FLOW_EMS * useTypeStyle(variant).fontSize;
   return (
-    <TableRow testID={testID}>
+    <TableRow {...props}>
       <View style={styles.words}>
-        <Text variant="strong" tone={tone}>
+        <Text variant={variant} tone={tone}>
           {name}
         </Text>
         {detail && (
-          <Text variant="caption" tone="muted">
+          <Text variant="note" tone="muted">
             {detail}
           </Text>
         )}
       </View>
-      <Row>
+      <Row style={styles.flow}>
         <Icon name={flowDirection(flowMW).icon} tone="muted" />
-        <Text tone={tone}>{describeFlow(flowMW)}</Text>
+        <Text variant={variant} tone={flowMW === null ? 'muted' : tone} style={{ minWidth }}>
+          {describeFlow(flowMW)}
+        </Text>
       </Row>
     </TableRow>
   );
 }
 
+function Flows({ flows, tone }) {
+  const { ink } = useColors();
+  return (
+    <Panel title="Flow on each link">
+      {linksByMagnitude(flows).map(({ key, country, linkName, flowMW }) => (
+        <FlowRow
+          key={key}
+          testID="link"
+          name={country ?? linkName}
+          detail={country && linkName}
+          flowMW={flowMW}
+          tone={tone}
+        />
+      ))}
+      <FlowRow
+        testID="net-flow"
+        name="Net total"
+        detail={describeLinkCount(flows)}
+        flowMW={netImportMW(flows)}
+        tone={tone}
+        variant="total"
+        style={[styles.net, { borderTopColor: ink }]}
+      />
+    </Panel>
+  );
+}
+
 export function InterconnectorsDetail() {
   const { latest, muted, error, lastSuccessMs } = useFeed('interconnectors');
-  const tone = muted ? 'muted' : 'ink';
   const answeredEmpty =
-    lastSuccessMs !== null && !error && (!latest || isStale('interconnectors', latest.timeMs, lastSuccessMs));
+    lastSuccessMs !== null &&
+    !error &&
+    (!latest || isSourceLate(FEEDS.interconnectors, latest.timeMs, lastSuccessMs));
   return (
     <DetailScreen feedId="interconnectors">
-      {answeredEmpty && (
+      {answeredEmpty ? (
         <EmptyState icon="swap-horizontal" message="No interconnector data for this period" />
-      )}
-      {latest && (
-        <Panel title="Flow on each link">
-          {linksByMagnitude(latest.values).map(({ key, country, linkName, flowMW }) => (
-            <FlowRow
-              key={key}
-              testID="link"
-              name={country ?? linkName}
-              detail={country && linkName}
-              flowMW={flowMW}
-              tone={tone}
-            />
-          ))}
-          <FlowRow testID="net-flow" name="Net" flowMW={netImportMW(latest.values)} tone={tone} />
-        </Panel>
+      ) : (
+        latest && <Flows flows={latest.values} tone={muted ? 'muted' : 'ink'} />
       )}
     </DetailScreen>
   );
 }
 
-const styles = StyleSheet.create({ words: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  words: { flexShrink: 1 },
+  flow: { marginLeft: 'auto' },
+  net: { borderTopWidth: 2, paddingTop: SPACE.m },
+});

@@ -5,7 +5,7 @@ import { SnapshotRow } from '../components/SnapshotRow';
 import { SPACE } from '../components/theme';
 import { useSnapshots } from '../stores/hooks';
 
-export function PickSnapshot({ navigation }) {
+export function PickSnapshot({ navigation, route }) {
   const styles = useScreenStyles();
   const { bottom } = useSafeAreaInsets();
   const items = useSnapshots(state => state.items);
@@ -17,7 +17,13 @@ export function PickSnapshot({ navigation }) {
         windowSize={5}
         contentContainerStyle={[styles.content, { paddingBottom: SPACE.xl + bottom }]}
         renderItem={({ item }) => (
-          <SnapshotRow snapshot={item} icon="chevron-right" onPress={() => pick(item.id)} />
+          <SnapshotRow
+            snapshot={item}
+            role="radio"
+            aria-checked={item.id === route.params.chosenId}
+            icon={item.id === route.params.chosenId ? 'radiobox-marked' : 'radiobox-blank'}
+            onPress={() => pick(item.id)}
+          />
         )}
       />
     </Frame>

@@ -3,32 +3,25 @@ import { Panel, TableRow } from '../components/layout';
 import { MixTable } from '../components/MixTable';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
-import { useSettings, useSnapshots, useToday } from '../stores/hooks';
-import { METRICS, readMetric } from '../utils/conditions';
+import { FEED_IDS, FEEDS } from '../stores/feeds';
+import { useSnapshots } from '../stores/hooks';
 import { NO_VALUE } from '../utils/formatNumber';
 import { formatDateTime } from '../utils/formatTime';
 import { parseInstant } from '../utils/isoTime';
-import { MetricValue } from './parts/MetricValue';
+import { SavedValue } from './parts/MetricValue';
 
 function Contents({ snapshot }) {
-  const demandUnit = useSettings(state => state.demandUnit);
-  const todayMs = useToday();
   const savedMs = parseInstant(snapshot.createdAt);
   return (
     <>
       {snapshot.label !== null && <Text variant="stat">{snapshot.label}</Text>}
       <Panel title={`Saved ${formatDateTime(savedMs)}`}>
-        {METRICS.map(metric => (
-          <TableRow key={metric.field} testID={`saved-${metric.feedId}`}>
+        {FEED_IDS.map(id => (
+          <TableRow key={id} testID={`saved-${id}`}>
             <Text variant="cell" style={styles.name}>
-              {metric.name}
+              {FEEDS[id].metric.name}
             </Text>
-            <MetricValue
-              metric={metric}
-              value={readMetric(snapshot, metric, demandUnit)}
-              atMs={savedMs}
-              todayMs={todayMs}
-            />
+            <SavedValue feedId={id} snapshot={snapshot} />
           </TableRow>
         ))}
       </Panel>

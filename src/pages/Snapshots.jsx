@@ -7,7 +7,6 @@ import { SnapshotRow } from '../components/SnapshotRow';
 import { SwipeRow } from '../components/SwipeRow';
 import { Text } from '../components/Text';
 import { useServices, useSnapshots } from '../stores/hooks';
-import { MAX_SNAPSHOTS } from '../stores/snapshots';
 import { storageFailure } from '../stores/toast';
 import { SavedProblem } from './parts/SavedProblem';
 
@@ -35,24 +34,13 @@ const ListItem = memo(function ListItem({ snapshot, onOpen, onRename, onDelete }
   );
 });
 
-function useDeleteWithUndo() {
+/** Resolves to whether the snapshot went. */
+function useDelete() {
   const { snapshots, toast } = useServices();
   return useCallback(
     async ({ id }) => {
-      function offerUndo(message, undo) {
-        async function onPress() {
-          try {
-            if (await undo()) toast.dismiss();
-            else offerUndo(`Not restored: you already have ${MAX_SNAPSHOTS} snapshots.`, undo);
-          } catch {
-            offerUndo(storageFailure('Snapshot not restored'), undo);
-          }
-        }
-        toast.show(message, { label: 'Undo', onPress });
-      }
       try {
-        const undo = await snapshots.remove(id);
-        if (undo) offerUndo('Snapshot deleted', undo);
+        await snapshots.remove(id);
         return true;
       } catch {
         toast.show(storageFailure('Snapshot not deleted'));
@@ -70,7 +58,7 @@ export function Snapshots({ navigation }) {
   const problem = useSnapshots(state => state.problem);
   const [renaming, setRenaming] = useState(null);
   const onOpen = useCallback(({ id }) => navigation.navigate('snapshot', { id }), [navigation]);
-  const onDelete = useDeleteWithUndo();
+  const onDelete = useDelete();
 
   const rename = typed =>
     snapshots.rename(renaming.id, typed).then(

@@ -19,12 +19,13 @@ test('a snapshot shows a dash for nothing, and marks what was already stale', as
   await app.setConnected(false);
   await wait(6 * MINUTE_MS);
   await press('Save snapshot');
+  expect(textOf('toasts')).toBe('Snapshot saved, with 2 values missing and 1 value stale');
   await tap('tab-snapshots');
   await tap('snapshot-row');
   expect(['gas', 'generation', 'frequency', 'demand'].map(id => textOf(`saved-${id}`))).toEqual([
     'Gas storage –',
     'Low-carbon share –',
-    'Frequency 49.750 Hz as of 18:00 Stale',
+    'Frequency 49.750 Hz as of 18:00:30 Stale',
     'Demand 24.0 GW as of 18:00',
   ]);
 });
@@ -84,4 +85,53 @@ test('damaged snapshots are reported on their tab', async () => {
   await app.restart();
   await tap('tab-snapshots');
   expect(textOf()).toMatch(/snapshots are partly or wholly damaged.*set aside/);
+});
+
+test('one Undo covers every deletion made while it is on offer, and a save does not take it away', async () => {
+  const app = await withOneSnapshot();
+  const ids = () => JSON.parse(app.storage.values.get('snapshots')).items.map(item => item.id);
+  const save = async () => {
+    await tap('tab-dashboard');
+    await press('Save snapshot');
+    await tap('tab-snapshots');
+  };
+  await save();
+  const before = ids();
+  for (let i = 0; i < 2; i++) {
+    await swipeAway(screen.getAllByTestId('snapshot-row')[0]);
+    await wait(7000);
+  }
+  await save();
+  expect(textOf('toasts')).toBe('Snapshot saved 2 snapshots deleted Undo');
+  await press('Undo');
+  expect(ids().slice(1)).toEqual(before);
+
+  await swipeAway(screen.getAllByTestId('snapshot-row')[0]);
+  await wait(10_000);
+  expect(textOf('toasts')).toBe('');
+});
+
+test('saving while feeds load waits for them, and keeps today’s values', async () => {
+  const app = await openApp();
+  app.grid.demandMW = () => 31000;
+  app.feed.setFault({ delayMs: 3000 });
+  await app.restart({ afterMs: 24 * 60 * MINUTE_MS });
+  await press('Save snapshot');
+  expect(textOf('toasts')).toBe('Saving when the refresh ends…');
+  await wait(3000);
+  expect(textOf('toasts')).toBe('Snapshot saved');
+  await tap('tab-snapshots');
+  await tap('snapshot-row');
+  expect(textOf('saved-demand')).toBe('Demand 31.0 GW as of 18:00');
+});
+
+test('typing at the start of a full label loses nothing, and an invisible label is blank', async () => {
+  await withOneSnapshot();
+  await actOn(row(), 'rename');
+  const full = 'abcdefghij'.repeat(4);
+  for (const typed of [full, `X${full}`]) await fireEvent.changeText(screen.getByLabelText('Label'), typed);
+  expect(screen.getByLabelText('Label').props.value).toBe(full);
+  await fireEvent.changeText(screen.getByLabelText('Label'), '\u200b\u3164');
+  await press('Save');
+  expect(textOf(row())).toBe('14 Oct 2026, 18:00');
 });

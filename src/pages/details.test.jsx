@@ -14,7 +14,7 @@ test.each(FEED_IDS)('%s has loading, failed, empty and offline states', async fe
   const app = await openApp({ grid: NOTHING, fault: { delayMs: 3000, status: 500 } });
   await openTile(feedId);
   expect(textOf('newest')).toBe('Loading…');
-  await wait(10_000);
+  await wait(20_000);
   expect(pageText()).toMatch(/^Unavailable .*HTTP 500.* Retry/);
 
   app.feed.setFault({});
@@ -42,7 +42,7 @@ test('generation bands only the half hours where wind and solar exceed gas, and 
   await openApp({ grid: { mix: timeMs => (timeMs % (12 * HOUR_MS) < 3 * HOUR_MS ? windy : calm) } });
   await openTile('generation');
   expect(screen.getAllByTestId('renewables-leading')).toHaveLength(2);
-  expect(textOf('newest')).toMatch(/Wind and solar do not lead$/);
+  expect(textOf('newest')).toMatch(/Wind and solar together do not exceed gas\.$/);
   await tap('range-30d');
   expect(['min', 'max', 'mean'].map(name => textOf(`stat-${name}`).split(' ').at(-2))).toEqual([
     '33.3',
@@ -84,4 +84,42 @@ test('a gas spike cached while it was new is left out once later days expose it'
   await app.restart({ afterMs: 4 * DAY_MS });
   await openTile('gas');
   expect(screen.getByTestId('chart')).toHaveAccessibleName(/This year: between 9,000 GWh and 9,000 GWh/);
+});
+
+test('a day with few prices says how few', async () => {
+  jest.setSystemTime(Date.parse('2026-10-14T22:00Z'));
+  const isTraded = timeMs => timeMs >= Date.parse('2026-10-14T17:30Z') && timeMs < Date.now();
+  await openApp({ grid: { priceGBP: timeMs => (isTraded(timeMs) ? 80 : null) } });
+  await openTile('price');
+  expect(pageText()).toContain('9 of 46 half hours have a price.');
+});
+
+test('the net is from the newest moment with every link; failing that it says what it lacks', async () => {
+  const { INTNED, ...others } = fixedGrid.flowsMW();
+  const app = await openApp({
+    grid: { flowsMW: timeMs => (timeMs < TEATIME_MS - MINUTE_MS ? { ...others, INTNED } : others) },
+  });
+  expect(textOf('tile-interconnectors')).toMatch(/1\.1 GW net import.*as of 17:55/);
+  await wait(20 * MINUTE_MS);
+  expect(textOf('tile-interconnectors')).toMatch(/0\.6 GW net import.*9 of 10 links/);
+  await press('Save snapshot');
+  expect(JSON.parse(app.storage.values.get('snapshots')).items[0].netImportMW).toBeNull();
+  await openTile('interconnectors');
+  expect(pageText()).toContain('Netherlands BritNed No reading Net total 9 of 10 links Import 600 MW');
+});
+
+test('the empty message never sits above a table of flows', async () => {
+  const app = await openApp();
+  app.grid.flowsMW = () => null;
+  await openTile('interconnectors');
+  await wait(50 * MINUTE_MS);
+  expect(pageText()).toMatch(/Stale.*No interconnector data for this period$/);
+});
+
+test('the carbon legend gives its thresholds', async () => {
+  await openApp();
+  await openTile('carbon');
+  expect(pageText()).toContain(
+    'Very low under 50 Low 50–149 Moderate 150–249 High 250–349 Very high 350 and over',
+  );
 });

@@ -2,10 +2,9 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { SampleLabel } from '../components/SampleLabel';
 import { SPACE, useColors, useIsDark } from '../components/theme';
-import { Toast } from '../components/Toast';
 import { CarbonDetail } from '../pages/CarbonDetail';
 import { DemandDetail } from '../pages/DemandDetail';
 import { Disclaimer } from '../pages/Disclaimer';
@@ -13,10 +12,11 @@ import { FrequencyDetail } from '../pages/FrequencyDetail';
 import { GasDetail } from '../pages/GasDetail';
 import { GenerationDetail } from '../pages/GenerationDetail';
 import { InterconnectorsDetail } from '../pages/InterconnectorsDetail';
+import { Toasts } from '../pages/parts/Toasts';
 import { PickSnapshot } from '../pages/PickSnapshot';
 import { PriceDetail } from '../pages/PriceDetail';
 import { SnapshotDetail } from '../pages/SnapshotDetail';
-import { useServices, useSettings, useToast } from '../stores/hooks';
+import { useServices, useSettings } from '../stores/hooks';
 import { TAB_BAR_PX, Tabs } from './Tabs';
 
 const Stack = createStackNavigator();
@@ -68,12 +68,6 @@ function Screens() {
   );
 }
 
-function CurrentToast() {
-  const toast = useToast(state => state.toast);
-  const { bottom } = useSafeAreaInsets();
-  return toast && <Toast {...toast} bottomPx={TAB_BAR_PX + bottom} />;
-}
-
 export function Router() {
   const { isSample } = useServices();
   const accepted = useSettings(state => state.disclaimerAccepted);
@@ -81,8 +75,8 @@ export function Router() {
     <>
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
       {isSample && <SampleLabel />}
-      {accepted ? <Screens /> : <Disclaimer />}
-      <CurrentToast />
+      <ErrorBoundary>{accepted ? <Screens /> : <Disclaimer />}</ErrorBoundary>
+      <Toasts bottomPx={TAB_BAR_PX} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Compare } from '../pages/Compare';
@@ -18,12 +19,16 @@ const TABS = [
   { name: 'settings', title: 'Settings', icon: 'cog', component: Settings },
 ];
 
+/** A fault in one tab leaves the others working. */
+const containFaults = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
+
 const toneOf = focused => (focused ? 'pen' : 'muted');
 
 export function Tabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={containFaults}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

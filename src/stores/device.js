@@ -12,17 +12,22 @@ export async function openDeviceServices({ createFeed, isSample = false }) {
 }
 
 /** Tells the services when the app or its connection comes and goes. Returns the function that stops it. */
-export function watchDevice({ setForeground, setConnected, toast }) {
+export function watchDevice({ clock, connection, toast }) {
   // Left to itself, NetInfo polls a Google address.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => setConnected(isConnected !== false));
-  const onAppState = state => setForeground(state !== 'background');
-  const appState = AppState.addEventListener('change', onAppState);
+  const onNetInfo = ({ isConnected, type }) => connection.setNetwork(isConnected === false ? null : type);
+  const stopNetInfo = NetInfo.addEventListener(onNetInfo);
+  const onAppState = state => clock.setForeground(state !== 'background');
+  const appState = AppState.addEventListener('change', state => {
+    onAppState(state);
+    // iOS can miss a change of connection while the app is in the background.
+    if (state === 'active') NetInfo.refresh().then(onNetInfo);
+  });
   onAppState(AppState.currentState);
   return () => {
     stopNetInfo();
     appState.remove();
-    setForeground(false);
+    clock.setForeground(false);
     toast.dismiss();
   };
 }

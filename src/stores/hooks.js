@@ -1,8 +1,10 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { WRONG_CLOCK } from '../api/FeedError';
 import { isStale } from '../utils/freshness';
 import { floorTo, HOUR_MS } from '../utils/time';
+import { FEED_IDS, FEEDS } from './feeds';
 
 export const ServicesContext = createContext(null);
 
@@ -15,11 +17,12 @@ const storeHook = name =>
 
 export const useCache = storeHook('cache');
 export const useClock = storeHook('clock');
-export const useHistory = storeHook('history');
 export const useRefresh = storeHook('refresh');
 export const useSettings = storeHook('settings');
 export const useSnapshots = storeHook('snapshots');
 export const useToast = storeHook('toast');
+
+export const useOffline = () => useStore(useServices().connection.store, state => state.offline);
 
 /** The time, rounded down so that the component draws again only once each `stepMs`. */
 export const useNow = stepMs => useClock(state => floorTo(state.nowMs, stepMs));
@@ -27,14 +30,25 @@ export const useNow = stepMs => useClock(state => floorTo(state.nowMs, stepMs));
 /** A time within today, for deciding whether a label needs its date. UK days begin on the hour. */
 export const useToday = () => useNow(HOUR_MS);
 
-/** A feed's newest row and how far to trust it. Offline is one banner, so it hides the feed's own error. */
-export function useFeed(feedId) {
-  const [latest, lastSuccessMs, lastError] = useCache(
-    useShallow(({ status: { [feedId]: feed } }) => [feed.latest, feed.lastSuccessMs, feed.lastError]),
-  );
-  const offline = useRefresh(state => state.offline);
-  const loading = useRefresh(state => state.loadingIds.includes(feedId));
-  const stale = useClock(state => latest !== null && isStale(feedId, latest.timeMs, state.nowMs));
-  const error = offline ? null : lastError;
-  return { latest, lastSuccessMs, error, offline, loading, stale, muted: stale || error !== null };
+/** Why a feed's refresh is failing, or null. Offline is one banner, so it hides the feed's own error. */
+export function useFeedError(feedId) {
+  const lastError = useCache(state => state.status[feedId].lastError);
+  const fault = useRefresh(state => state.feeds[feedId].fault);
+  return useOffline() ? null : (fault ?? lastError);
 }
+
+/** A feed's newest row and how far to trust it. */
+export function useFeed(feedId) {
+  const feed = FEEDS[feedId];
+  const { latest, lastSuccessMs } = useCache(state => state.status[feedId]);
+  const [loading, waiting] = useRefresh(
+    useShallow(({ feeds }) => [feeds[feedId].loading, feeds[feed.partnerId ?? feedId].waiting]),
+  );
+  const offline = useOffline();
+  const error = useFeedError(feedId);
+  const stale = useClock(state => latest !== null && isStale(feed, latest.timeMs, state.nowMs));
+  return { latest, lastSuccessMs, error, offline, loading, waiting, stale, muted: stale || error !== null };
+}
+
+export const useWrongClock = () =>
+  useCache(({ status }) => FEED_IDS.some(id => status[id].lastError === WRONG_CLOCK));

@@ -1,60 +1,33 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { toConditions } from '../utils/conditions';
-import { floorTo, HALF_HOUR_MS, MINUTE_MS } from '../utils/time';
-import { lastUkDates } from '../utils/ukTime';
-import { rowsIn } from './cache/pages';
-import { FEED_IDS, FEEDS } from './feeds';
-import { useCache, useClock, useHistory, useRefresh, useServices } from './hooks';
+import { useMemo } from 'react';
+import { floorTo, HALF_HOUR_MS } from '../utils/time';
+import { rowsIn } from './cache/chunks';
+import { FEEDS } from './feeds';
+import { useCache } from './hooks';
+import { useChunks, useFixedLoad, useRangeEnd, useUnloaded } from './rangeHooks';
 
-/** What may speak for a moment: a reading within a minute, that day's gas, or the containing half hour. */
-function rangeAround(feedId, timeMs) {
-  if (feedId === 'frequency') return { fromMs: timeMs - MINUTE_MS, toMs: timeMs + MINUTE_MS };
-  if (feedId === 'gas') return lastUkDates(0, timeMs);
-  const startMs = floorTo(timeMs, HALF_HOUR_MS);
-  return { fromMs: startMs, toMs: startMs };
+/** The slots that may speak for a moment. */
+export function rangeAround({ nearMs, stepMs }, timeMs) {
+  const startMs = floorTo(timeMs, stepMs);
+  return nearMs > 0 ? { fromMs: timeMs - nearMs, toMs: timeMs + nearMs } : { fromMs: startMs, toMs: startMs };
 }
 
-const conditionsAt = (pages, timeMs) =>
-  toConditions(feedId =>
-    rowsIn(FEEDS[feedId], pages[feedId], rangeAround(feedId, timeMs)).reduce(
-      (best, row) => (best && Math.abs(best.timeMs - timeMs) <= Math.abs(row.timeMs - timeMs) ? best : row),
-      null,
-    ),
+/** With a little more, so that the moment is already there when the next refresh moves it on. */
+export const rangeToLoad = ({ fromMs, toMs }) => ({ fromMs, toMs: toMs + HALF_HOUR_MS });
+
+/** The earlier on a tie, or null with none. */
+export const nearestRow = (feed, chunks, timeMs) =>
+  rowsIn(feed, chunks, rangeAround(feed, timeMs)).reduce(
+    (best, row) => (best && Math.abs(best.timeMs - timeMs) <= Math.abs(row.timeMs - timeMs) ? best : row),
+    null,
   );
 
-export function useCurrentConditions() {
-  const status = useCache(state => state.status);
-  return useMemo(() => toConditions(feedId => status[feedId].latest), [status]);
-}
-
-/** The conditions `agoMs` back, fetched if they are not cached. The moment moves on with each refresh. */
-export function useEarlierConditions(agoMs, focused) {
-  const { clock, history, refresh } = useServices();
-  const active = useClock(state => state.foreground) && focused;
-  const offline = useRefresh(state => state.offline);
-  const lastFullMs = useRefresh(state => state.lastFullMs);
-  const [shownMs, setShownMs] = useState(clock.now);
-  const [wasActive, setWasActive] = useState(active);
-  if (active !== wasActive) {
-    setWasActive(active);
-    if (active) setShownMs(clock.now());
-  }
-  const timeMs = Math.max(shownMs, lastFullMs) - agoMs;
-
-  const load = useCallback(
-    () => FEED_IDS.forEach(id => history.load(id, rangeAround(id, timeMs), { cachedOnly: offline })),
-    [history, timeMs, offline],
-  );
-  useEffect(() => {
-    if (active) load();
-  }, [active, load]);
-
-  const pages = useCache(state => state.pages);
-  return {
-    timeMs,
-    conditions: useMemo(() => conditionsAt(pages, timeMs), [pages, timeMs]),
-    loading: useHistory(jobs => FEED_IDS.some(id => jobs[id].loading)),
-    error: useHistory(jobs => FEED_IDS.map(id => jobs[id].error).find(Boolean)),
-    retry: offline ? refresh.everything : load,
-  };
+/** A feed's `row` from `agoMs` before its current one, or before now if it has none, and the `load` that fetches it. */
+export function useEarlierRow(feedId, agoMs, focused) {
+  const feed = FEEDS[feedId];
+  const nowMs = useRangeEnd(feedId);
+  const timeMs = (useCache(state => state.status[feedId].latest?.timeMs) ?? nowMs) - agoMs;
+  const range = useMemo(() => rangeAround(feed, timeMs), [feed, timeMs]);
+  const load = useFixedLoad(feedId, rangeToLoad(range), focused);
+  const row = nearestRow(feed, useChunks(feedId, range), timeMs);
+  return { row, load, isLoaded: useUnloaded(feedId, range).length === 0 };
 }

@@ -1,103 +1,90 @@
 import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { totalMs } from '../utils/spans';
+import { summarise } from '../utils/statistics';
 import { CLOCK_SLACK_MS, MINUTE_MS } from '../utils/time';
-import { missingSpans } from './cache/coverage';
-import { pagesIn, rowsIn, seriesOf } from './cache/pages';
+import { rowsIn, seriesOf } from './cache/chunks';
+import { unloadedSpans } from './cache/needs';
+import { shownChunks } from './cache/partners';
 import { FEEDS } from './feeds';
-import { useCache, useClock, useHistory, useNow, useRefresh, useServices } from './hooks';
+import { useCache, useNow, useServices } from './hooks';
 
 /** About a pixel of the 24 h chart. */
 const ROLL_MS = 5 * MINUTE_MS;
 
-/** The last `lengthMs`. It moves on when data arrives and every five minutes, never on a clock tick. */
-export function useRollingRange(feedId, lengthMs) {
+/** Where the feed's ranges end. It moves on when data arrives and every five minutes, never on a clock tick. */
+export function useRangeEnd(feedId) {
   const { clock } = useServices();
   const [openedMs] = useState(clock.now);
   const rolledMs = useNow(ROLL_MS);
-  const askedToMs = useCache(state => state.status[feedId].askedToMs);
-  const newestSlotMs = useCache(state => state.status[feedId].newestSlotMs);
+  const { lastSuccessMs, latest } = useCache(state => state.status[feedId]);
   // A slow clock puts the newest reading a little ahead; anything further is from before the clock was set back.
-  const known = [openedMs, askedToMs, newestSlotMs].filter(
-    timeMs => timeMs < rolledMs + ROLL_MS + CLOCK_SLACK_MS,
-  );
-  const toMs = known.reduce((last, timeMs) => Math.max(last, timeMs), rolledMs);
+  return [openedMs, lastSuccessMs, latest?.timeMs]
+    .filter(timeMs => timeMs < rolledMs + ROLL_MS + CLOCK_SLACK_MS)
+    .reduce((last, timeMs) => Math.max(last, timeMs), rolledMs);
+}
+
+export function useRollingRange(feedId, lengthMs) {
+  const toMs = useRangeEnd(feedId);
   return useMemo(() => ({ fromMs: toMs - lengthMs, toMs }), [toMs, lengthMs]);
 }
 
-/** Only the range's pages, so that history landing for another screen redraws nothing here. */
-const usePages = (feedId, range) =>
-  useCache(
-    useShallow(state =>
-      Object.fromEntries(
-        pagesIn(FEEDS[feedId], state.pages[feedId], range).map(page => [page.startMs, page]),
-      ),
-    ),
-  );
+/** Only the range's chunks, so that history landing for another screen redraws nothing here. */
+export const useChunks = (feedId, range) =>
+  useCache(useShallow(state => shownChunks(FEEDS[feedId], state.chunks, range)));
 
 export function useSeries(feedId, column, range) {
-  const pages = usePages(feedId, range);
-  return useMemo(() => seriesOf(FEEDS[feedId], pages, range, column), [feedId, pages, range, column]);
+  const chunks = useChunks(feedId, range);
+  return useMemo(() => seriesOf(FEEDS[feedId], chunks, range, column), [feedId, chunks, range, column]);
 }
 
 export function useRows(feedId, range) {
-  const pages = usePages(feedId, range);
-  return useMemo(() => rowsIn(FEEDS[feedId], pages, range), [feedId, pages, range]);
+  const chunks = useChunks(feedId, range);
+  return useMemo(() => rowsIn(FEEDS[feedId], chunks, range), [feedId, chunks, range]);
 }
 
-/** Reads a range from storage, with no request. True once that has been tried. */
+/** The spans of the range that are not loaded. */
+export function useUnloaded(feedId, range) {
+  const chunks = useChunks(feedId, range);
+  const nowMs = useRangeEnd(feedId);
+  return useMemo(() => unloadedSpans(FEEDS[feedId], chunks, range, nowMs), [feedId, chunks, range, nowMs]);
+}
+
+/** One column over a range: its series, its statistics and what is not loaded. */
+export function useReadings(feedId, column, range) {
+  const series = useSeries(feedId, column, range);
+  const summary = useMemo(() => summarise(series, range), [series, range]);
+  return { feedId, range, series, summary, unloaded: useUnloaded(feedId, range) };
+}
+
+/** Reads a range from storage, with no request. */
 export function useStoredRange(feedId, range) {
   const { cache } = useServices();
-  const [read, setRead] = useState(false);
   useEffect(() => {
-    cache.load(feedId, range).then(() => setRead(true));
+    cache.read(feedId, range);
   }, [cache, feedId, range]);
-  return read;
 }
 
-/** Keeps the last `lengthMs` loaded while the screen is `focused` and the app in the foreground. */
-export function useRangeHistory(feedId, lengthMs, focused) {
-  const { cache, clock, history, refresh } = useServices();
-  const range = useRollingRange(feedId, lengthMs);
-  const active = useClock(state => state.foreground) && focused;
-  const offline = useRefresh(state => state.offline);
-  const { loading, error } = useHistory(state => state[feedId]);
-  const pages = usePages(feedId, range);
-  const status = useCache(state => state.status[feedId]);
-
-  const load = useCallback(
-    options => history.load(feedId, { fromMs: clock.now() - lengthMs, toMs: clock.now() }, options),
-    [history, clock, feedId, lengthMs],
+/** Keeps `rangeAt(nowMs)` loaded while the screen is `focused`, and returns that load's `{loading, error, waiting}`. */
+export function useLoad(feedId, rangeAt, focused) {
+  const { createLoad } = useServices();
+  const load = useMemo(() => createLoad(feedId, rangeAt), [createLoad, feedId, rangeAt]);
+  useLayoutEffect(() => (focused ? load.start() : undefined), [load, focused]);
+  return useStore(
+    load.store,
+    useShallow(state => state),
   );
+}
 
-  // Before paint, or the first frame would call the range partly loaded.
-  useLayoutEffect(() => {
-    if (!active) return undefined;
-    load({ cachedOnly: offline });
-    // A refresh after a pause leaves a hole behind it. After a failure, only Retry asks again.
-    const stopWatching = cache.store.subscribe((state, before) => {
-      const job = history.store.getState()[feedId];
-      const refreshed = state.status[feedId].lastSuccessMs > before.status[feedId].lastSuccessMs;
-      if (refreshed && !job.loading && !job.error) load();
-    });
-    return () => {
-      stopWatching();
-      history.stop(feedId);
-    };
-  }, [active, offline, load, cache, history, feedId]);
+export function useFixedLoad(feedId, { fromMs, toMs }, focused) {
+  const rangeAt = useCallback(() => ({ fromMs, toMs }), [fromMs, toMs]);
+  return useLoad(feedId, rangeAt, focused);
+}
 
-  const missingMs = useMemo(
-    () => totalMs(missingSpans(FEEDS[feedId], pages, status, range)),
-    [feedId, pages, status, range],
-  );
+/** The range on screen can be up to one roll behind the clock. */
+export const rollingRangeAt = lengthMs => nowMs => ({ fromMs: nowMs - lengthMs - ROLL_MS, toMs: nowMs });
 
-  return {
-    range,
-    loading,
-    error,
-    offline,
-    missingMs,
-    retry: () => (offline ? refresh.everything() : load()),
-    refetch: () => load({ refetch: true }),
-  };
+export function useRollingLoad(feedId, lengthMs, focused) {
+  const rangeAt = useMemo(() => rollingRangeAt(lengthMs), [lengthMs]);
+  return useLoad(feedId, rangeAt, focused);
 }

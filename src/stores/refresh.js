@@ -1,144 +1,132 @@
 import { createStore } from 'zustand/vanilla';
-import { CLOCK_SLACK_MS, isWithin, SECOND_MS } from '../utils/time';
-import { unsettledSpans } from './cache/coverage';
-import { FEED_IDS, FEEDS } from './feeds';
+import { FeedError } from '../api/FeedError';
+import { MAX_RETRY_MS } from '../api/replyTimes';
+import { createSharing } from '../utils/sharing';
+import { isWithin } from '../utils/time';
+import { ASK_AGAIN_MS } from './cache/needs';
+import { byFeed, FEED_IDS, FEEDS } from './feeds';
+import { createFetchNewest } from './newest';
+import { toFailure } from './request';
 
-const MANUAL_LIMIT_MS = 30 * SECOND_MS;
+/**
+ * Who wants a refresh. The user's own (`byUser`) asks for everything it can, and `redo` has open ranges asked for again.
+ * The others obey a 429, and an automatic one also skips a feed that is resting.
+ */
+export const AUTOMATIC = { rests: true };
+export const NEEDED = {};
+export const RETRY = { byUser: true };
+export const MANUAL = { byUser: true, redo: true };
 
-/** Fetches each feed's newest data, and works out whether the app is offline. */
-export function createRefresh({ cache, now }) {
+/** Whether a 429 still asks for quiet. */
+export const isLimited = ({ retryAtMs }, nowMs) => retryAtMs > nowMs && retryAtMs <= nowMs + MAX_RETRY_MS;
+
+/** A feed with nothing current to show rests no longer than any other empty stretch. */
+function isResting(feed, { latest, lastSuccessMs, lastError }, nowMs) {
+  const isCurrent = latest !== null && nowMs - latest.timeMs <= feed.freshMs;
+  return (
+    !lastError && isWithin(Math.min(feed.restMs, isCurrent ? Infinity : ASK_AGAIN_MS), lastSuccessMs, nowMs)
+  );
+}
+
+const IDLE = { loading: false, waiting: null };
+
+/** Runs refreshes, one for each feed at a time, and works out whether the app is offline. */
+export function createRefresh({ cache, connection, request, now }) {
   const store = createStore(() => ({
-    offline: false,
-    /** The device's own word; null until it gives one. */
-    connected: null,
     /** True until the first refresh lands. */
     opening: true,
-    /** True while a full refresh is due whatever the interval. */
-    owed: true,
-    cleared: false,
-    lastFullMs: null,
-    loadingIds: [],
+    /**
+     * For each feed: `waiting` says why a request is held back, `fault` is the message of a bug, and
+     * `ended` is its last refresh, `{atMs, cause, succeeded}`.
+     */
+    feeds: byFeed(() => ({ ...IDLE, fault: null, ended: null })),
   }));
-  let inFlight = new Map();
-  let interruptions = 0;
-  let lastManualMs = null;
+  const share = createSharing();
+  const fetchNewest = createFetchNewest({ cache, request });
 
-  async function fetchNewest(feed, nowMs, force) {
-    const fillFrom = fromMs =>
-      cache.fill(feed.id, { fromMs, toMs: nowMs + CLOCK_SLACK_MS }, { refresh: true, force });
-    let fromMs = nowMs - feed.recentMs;
-    if (feed.traceMs > 0) {
-      const trace = { fromMs: nowMs - feed.traceMs, toMs: fromMs };
-      await cache.load(feed.id, trace);
-      fromMs = unsettledSpans(feed, cache.pagesOf(feed.id), trace)[0]?.[0] ?? fromMs;
-      fromMs = Math.min(fromMs, trace.toMs);
+  const mark = (feedId, fields) =>
+    store.setState(({ feeds }) => ({ feeds: { ...feeds, [feedId]: { ...feeds[feedId], ...fields } } }));
+
+  async function fetchOne(feed, { nowMs, cause, signal }) {
+    const { partnerId } = feed;
+    const markLive = fields => signal.aborted || mark(feed.id, fields);
+    markLive({ loading: true });
+    const partner = partnerId && {
+      outcome: run([partnerId], cause).then(([outcome]) => outcome ?? {}),
+      isWaiting: () => store.getState().feeds[partnerId].waiting !== null,
+    };
+    try {
+      const onWait = waiting => markLive({ waiting });
+      await fetchNewest(feed, { nowMs, whole: cause.byUser, partner, signal, onWait });
+      store.setState({ opening: false });
+      markLive({ ...IDLE, fault: null });
+      return { asked: true, replied: true };
+    } catch (thrown) {
+      if (signal.aborted) return {};
+      const error = toFailure(thrown);
+      mark(feed.id, { ...IDLE, fault: error.kind === 'bug' ? error.message : null });
+      return { asked: true, replied: error.replied, error };
     }
-    const rowCount = await fillFrom(fromMs);
-    const widenedFromMs = nowMs - feed.widenedMs;
-    const nothingAsNew = (cache.statusOf(feed.id).latest?.timeMs ?? -Infinity) < widenedFromMs;
-    if (rowCount === 0 && feed.widenedMs > 0 && nothingAsNew) await fillFrom(widenedFromMs);
   }
 
-  /** Resolves to `{error, interrupted}`, joining the feed's refresh if one is in flight. */
-  function attempt(feedId, nowMs, force) {
-    const attempts = inFlight;
-    if (!attempts.has(feedId)) {
-      const interruptionsBefore = interruptions;
-      const finish = error => {
-        attempts.delete(feedId);
-        store.setState({ loadingIds: [...inFlight.keys()] });
-        return { error, interrupted: interruptions !== interruptionsBefore };
-      };
-      attempts.set(
-        feedId,
-        fetchNewest(FEEDS[feedId], nowMs, force).then(() => finish(null), finish),
-      );
-    }
-    return attempts.get(feedId);
+  /** Resolves to an outcome, `{asked?, replied?, error?}`. */
+  async function attempt(feed, { nowMs, cause, signal }) {
+    const status = cache.statusOf(feed.id);
+    if (!cause.byUser && isLimited(status, nowMs))
+      return { error: new FeedError('http', status.lastError, { status: 429, retryAtMs: status.retryAtMs }) };
+    if (cause.rests && isResting(feed, status, nowMs)) return {};
+    return share(feed.id, signal, () => fetchOne(feed, { nowMs, cause, signal }));
   }
 
-  async function run(feedIds, { full = false, force = false }) {
-    const attempts = inFlight;
+  /** Refreshes the feeds and resolves to their outcomes, or to none if it was not allowed or was cut off. */
+  async function run(feedIds, cause) {
+    const { signal } = connection.store.getState();
+    if (!signal) return [];
     const nowMs = now();
-    // Failures with no reply wait here until some feed answers: if none does, the app is offline instead.
-    const unanswered = [];
-    let reachable = !full;
-    let inconclusive = false;
-    const outcomes = feedIds.map(async feedId => {
-      const { error, interrupted } = await attempt(feedId, nowMs, force);
-      if (attempts !== inFlight) return;
-      if (interrupted && (error?.kind === 'network' || error?.kind === 'timeout')) {
-        // Cut off by the phone and not by the provider.
-        inconclusive = true;
-        store.setState({ owed: true });
-        return;
-      }
-      if (error) unanswered.push([feedId, error.message]);
-      else store.setState({ opening: false });
-      if (error?.replied !== false) {
-        reachable = true;
-        if (!interrupted || store.getState().connected) store.setState({ offline: false });
-      }
-      if (reachable) for (const failure of unanswered.splice(0)) cache.fail(...failure);
-    });
-    store.setState({
-      loadingIds: [...inFlight.keys()],
-      ...(full && { owed: false, cleared: false, lastFullMs: nowMs }),
-    });
-    await Promise.all(outcomes);
-    if (full && !inconclusive && attempts === inFlight) {
-      store.setState(reachable ? { opening: false } : { opening: false, offline: true });
+    const isFull = feedIds === FEED_IDS;
+    // A failure with no reply waits here for another feed's reply. With none, the app is offline instead.
+    const failures = [];
+    let reached = !isFull && !connection.store.getState().offline;
+
+    async function refreshOne(feedId) {
+      const outcome = await attempt(FEEDS[feedId], { nowMs, cause, signal });
+      if (signal.aborted) return outcome;
+      const { asked, replied, error } = outcome;
+      if (asked && error && error.kind !== 'bug')
+        failures.push([feedId, { lastError: error.message, retryAtMs: error.retryAtMs }]);
+      reached ||= replied;
+      if (reached) for (const failure of failures.splice(0)) cache.setStatus(...failure);
+      mark(feedId, { ended: { atMs: nowMs, cause, succeeded: !error } });
+      return outcome;
     }
+
+    const outcomes = await Promise.all(feedIds.map(refreshOne));
+    if (signal.aborted) return [];
+    if (isFull && failures.length > 0) connection.setOffline(true);
+    if (isFull) store.setState({ opening: false });
+    return outcomes;
   }
 
-  function isResting(feedId) {
-    const { lastSuccessMs, lastError } = cache.statusOf(feedId);
-    return !lastError && isWithin(FEEDS[feedId].restMs, lastSuccessMs, now());
-  }
+  const isLoading = () => FEED_IDS.some(id => store.getState().feeds[id].loading);
 
   return {
     store,
-    everything: () => run(FEED_IDS, { full: true, force: true }),
-    automatic: () =>
-      run(
-        FEED_IDS.filter(id => !isResting(id)),
-        { full: true },
-      ),
-    one: feedId => run([feedId], { force: true }),
+    run,
+    isLoading,
 
-    /** Takes the turn for a manual refresh and returns 0, or returns the seconds left to wait. */
-    claimManual() {
-      if (isWithin(MANUAL_LIMIT_MS, lastManualMs, now())) {
-        return Math.ceil((lastManualMs + MANUAL_LIMIT_MS - now()) / SECOND_MS);
+    /** For when the connection's signal has been aborted. */
+    forgetInFlight: () =>
+      store.setState(({ feeds }) => ({ feeds: byFeed(id => ({ ...feeds[id], ...IDLE })) })),
+
+    /** Resolves once no refresh is in flight. */
+    async settled() {
+      while (isLoading()) {
+        let unsubscribe;
+        await new Promise(resolve => {
+          unsubscribe = store.subscribe(resolve);
+        });
+        unsubscribe();
       }
-      lastManualMs = now();
-      return 0;
-    },
-
-    setConnected(connected) {
-      const before = store.getState().connected;
-      if (connected === before) return;
-      if (before !== null) interruptions++;
-      store.setState(
-        connected ? { connected, ...(before === false && { owed: true }) } : { connected, offline: true },
-      );
-    },
-
-    setForeground(foreground) {
-      if (!foreground) interruptions++;
-      else if (store.getState().offline) store.setState({ owed: true });
-    },
-
-    /** Disowns whatever is in flight, for when the cache is cleared. */
-    forget() {
-      inFlight = new Map();
-      store.setState({ loadingIds: [], cleared: true });
-    },
-
-    /** For when the tiles come back into view, so that they do not sit empty until the next interval. */
-    refillIfCleared() {
-      const { cleared, offline } = store.getState();
-      if (cleared && !offline) run(FEED_IDS, { full: true });
     },
   };
 }

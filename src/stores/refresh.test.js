@@ -2,12 +2,13 @@ import { createFakeProviders, holdReplies, NEVER } from '../../test/fakeProvider
 import { lastMs, openStores, pass, withFakeClock } from '../../test/openStores';
 import { isStale } from '../utils/freshness';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
-import { FEED_IDS } from './feeds';
+import { FEED_IDS, FEEDS } from './feeds';
+import { NEEDED } from './refresh';
 
 withFakeClock();
 
 const failed = app => FEED_IDS.filter(id => app.cache.statusOf(id).lastError);
-const isOffline = app => app.refresh.store.getState().offline;
+const isOffline = app => app.connection.store.getState().offline;
 
 async function routesDuring(app, ms, start = () => {}) {
   const before = app.providers.requests.length;
@@ -23,7 +24,7 @@ test('a healthy frequency feed never goes stale on default settings, even when s
   let staleSeconds = 0;
   for (let second = 0; second < 1800; second++) {
     await pass(SECOND_MS);
-    if (isStale('frequency', app.cache.statusOf('frequency').latest.timeMs, Date.now())) staleSeconds++;
+    if (isStale(FEEDS.frequency, app.cache.statusOf('frequency').latest.timeMs, Date.now())) staleSeconds++;
   }
   expect(staleSeconds).toBe(0);
 });
@@ -52,18 +53,73 @@ test('gas and the estimates rest for an hour, across a restart too, unless the r
   const app = await (await openStores()).restart();
   const calls = () => ['gas', 'embedded'].map(route => app.providers.to(route).length);
   expect(calls()).toEqual([1, 1]);
-  await app.refresh.everything();
+  await app.manual.retry();
   expect(calls()).toEqual([2, 2]);
   await pass(HOUR_MS);
   expect(calls()).toEqual([3, 3]);
 });
 
-test('after a failed top-up there is none until the feed next succeeds', async () => {
+test('neither a failed top-up nor a slow feed holds back the next top-up', async () => {
   const app = await openStores();
   app.providers.on('frequency', { status: 500 });
-  expect(await routesDuring(app, 4.9 * MINUTE_MS)).toEqual(['frequency']);
+  expect(await routesDuring(app, 3.95 * MINUTE_MS)).toEqual(['frequency']);
+  app.providers.on('gas', () => NEVER);
+  app.manual.retry('gas');
+  await pass(0.05 * MINUTE_MS);
+  expect([failed(app), app.refresh.isLoading()]).toEqual([[], true]);
+});
+
+test('a gas feed that has failed does not rest', async () => {
+  const app = await openStores();
+  app.providers.on('gas', { status: 500 });
+  await app.manual.retry('gas');
   app.providers.heal();
-  expect(count(await routesDuring(app, 2.2 * MINUTE_MS), 'frequency')).toBe(2);
+  await pass(5 * MINUTE_MS);
+  expect(failed(app)).toEqual([]);
+});
+
+describe.each(['gas', 'embedded'])('after a 429 from %s', route => {
+  test.each([
+    [undefined, 15],
+    ['1800', 30],
+    ['Wed, 14 Oct 2026 17:40:30 GMT', 40],
+  ])(
+    'with Retry-After %p, automatic refresh waits %i minutes, across a restart too',
+    async (retryAfter, minutes) => {
+      const providers = createFakeProviders();
+      providers.on(route, { status: 429, headers: { 'retry-after': retryAfter } });
+      const app = await (await openStores({ providers })).restart();
+      providers.heal();
+      await pass((minutes - 1) * MINUTE_MS);
+      expect([providers.to(route).length, failed(app).length]).toEqual([1, 1]);
+      await pass(MINUTE_MS);
+      expect([providers.to(route).length, failed(app)]).toEqual([2, []]);
+    },
+  );
+});
+
+test('when NESO fails, estimates already held still serve; with none there is no mix', async () => {
+  const app = await openStores();
+  app.providers.on('embedded', { status: 500 });
+  await pass(3 * HOUR_MS);
+  expect([failed(app), app.cache.statusOf('generation').latest.timeMs]).toEqual([
+    [],
+    Date.parse('2026-10-14T19:55Z'),
+  ]);
+  await app.clearCache();
+  await app.manual.retry();
+  expect(app.cache.statusOf('generation')).toMatchObject({
+    latest: null,
+    lastError: expect.stringContaining('NESO'),
+  });
+});
+
+test('a source that is hours late still moves the headline', async () => {
+  const providers = createFakeProviders();
+  providers.grid.frequencyHz = (timeMs, nowMs) => (timeMs <= nowMs - 2 * HOUR_MS ? 50 : null);
+  const app = await openStores({ providers });
+  await pass(10 * MINUTE_MS);
+  expect(app.cache.statusOf('frequency').latest.timeMs).toBe(Date.now() - 2 * HOUR_MS);
 });
 
 test('nothing is fetched in the background, and what is due is fetched on return', async () => {
@@ -75,20 +131,20 @@ test('nothing is fetched in the background, and what is due is fetched on return
 
 test('a manual refresh acts at once, and another within 30 s says so', async () => {
   const app = await openStores();
-  const pull = () => app.refreshManually(app.refresh.everything);
-  expect(await routesDuring(app, 29 * SECOND_MS, pull)).toHaveLength(7);
+  const pull = () => app.manual.refresh();
+  expect(await routesDuring(app, 29 * SECOND_MS, pull)).toHaveLength(8);
   expect(await routesDuring(app, SECOND_MS, pull)).toEqual([]);
-  expect(app.toast.store.getState().toast.message).toBe('Just refreshed. Try again in 1 s.');
+  expect(app.toast.store.getState().message).toBe('Just refreshed. Try again in 1 s.');
   expect(await routesDuring(app, 0, pull)).toContain('gas');
 });
 
 test('a feed has one refresh in flight at most', async () => {
   const app = await openStores();
   const held = holdReplies(app.providers, 'frequency');
-  app.refresh.one('frequency');
-  app.refresh.everything();
+  app.manual.retry('frequency');
+  app.manual.retry();
   await pass(SECOND_MS);
-  app.refresh.one('frequency');
+  app.manual.retry('frequency');
   await pass();
   expect(held).toHaveLength(1);
 });
@@ -99,31 +155,33 @@ test('an empty window is widened once, to a day', async () => {
   providers.grid.frequencyHz = timeMs => (timeMs <= stoppedMs ? 49.9 : 0);
   const app = await openStores({ providers });
   expect(app.cache.statusOf('frequency').latest).toEqual({ timeMs: stoppedMs, values: { milliHz: 49900 } });
-  expect(await routesDuring(app, 2 * MINUTE_MS)).toEqual(['frequency']);
+  const before = app.providers.requests.length;
+  providers.grid.frequencyHz = timeMs => (timeMs <= stoppedMs ? 49.9 : null);
+  await pass(2 * MINUTE_MS);
+  expect(app.providers.bytesSince(before)).toBeLessThan(100);
 });
 
 describe('offline', () => {
   test.each([
     ['no connection', { unreachable: true }],
     ['silence', () => NEVER],
-  ])('%s from every provider is offline, with no retries until the app comes back', async (_, fault) => {
+  ])('%s from every provider is offline, until the ordinary schedule gets a reply', async (_, fault) => {
     const app = await openStores();
     app.providers.on('*', fault);
-    app.refresh.everything();
+    app.manual.retry();
     await pass(15 * SECOND_MS);
     expect([isOffline(app), failed(app)]).toEqual([true, []]);
-    expect(await routesDuring(app, HOUR_MS)).toEqual([]);
+    expect(count(await routesDuring(app, 10 * MINUTE_MS), 'demand')).toBe(2);
+    expect([isOffline(app), failed(app)]).toEqual([true, []]);
     app.providers.heal();
-    app.setForeground(false);
-    app.setForeground(true);
-    await pass();
+    expect(await routesDuring(app, 2 * MINUTE_MS)).toContain('demand');
     expect([isOffline(app), failed(app)]).toEqual([false, []]);
   });
 
   test('HTTP 500 from every provider is seven failures', async () => {
     const app = await openStores();
     app.providers.on('*', { status: 500 });
-    await app.refresh.everything();
+    await app.manual.retry();
     expect([isOffline(app), failed(app)]).toEqual([false, FEED_IDS]);
   });
 
@@ -134,17 +192,23 @@ describe('offline', () => {
     expect(isOffline(app)).toBe(false);
   });
 
-  test('a refresh cut off by the background is made again, and is neither a failure nor offline', async () => {
+  test.each([
+    ['the background', (app, on) => app.setForeground(on), false],
+    ['a lost connection', (app, on) => app.setConnected(on), true],
+  ])('a refresh cut off by %s is no failure, and is made again', async (_, turn, offline) => {
     const app = await openStores();
     await app.settings.change({ refreshMinutes: 0 });
     app.providers.on('*', () => NEVER);
-    app.refresh.everything();
+    app.manual.retry();
     await pass();
     app.providers.heal();
-    app.setForeground(false);
+    turn(app, false);
+    await pass();
+    expect(app.refresh.isLoading()).toBe(false);
+    expect(app.providers.requests.filter(({ options }) => !options.signal.aborted)).toEqual([]);
     await pass(MINUTE_MS);
-    expect([isOffline(app), failed(app)]).toEqual([false, []]);
-    expect(await routesDuring(app, 0, () => app.setForeground(true))).toContain('frequency');
+    expect([isOffline(app), failed(app)]).toEqual([offline, []]);
+    expect(await routesDuring(app, 0, () => turn(app, true))).toContain('frequency');
   });
 });
 
@@ -155,7 +219,7 @@ describe('revisions', () => {
     const app = await openStores();
     for (const hertz of [49.6, 0, null]) {
       app.providers.grid.frequencyHz = () => hertz;
-      await app.refresh.one('frequency');
+      await app.manual.retry('frequency');
       expect(app.summary('frequency', 'milliHz', recent())).toMatchObject({ mean: 49600, count: 19 });
     }
   });
@@ -167,23 +231,24 @@ describe('revisions', () => {
     });
     for (const reply of [periods(99, 150), periods(null, 160)]) {
       app.providers.on('carbon', reply);
-      await app.refresh.one('carbon');
+      await app.manual.retry('carbon');
     }
     expect(app.cache.statusOf('carbon').latest.values).toEqual({ grams: 99, estimated: 0 });
     expect(app.summary('carbon', 'grams', recent()).mean).toBe(99);
   });
 
-  test('a slow old reply fills gaps but does not undo a newer one', async () => {
+  test('slow history fills gaps but does not undo a newer refresh', async () => {
     const app = await openStores();
     app.providers.grid.frequencyHz = () => 50.1;
+    await app.manual.retry('frequency');
     const held = holdReplies(app.providers, 'frequency');
-    const loading = app.history.load('frequency', lastMs(2 * HOUR_MS), { refetch: true });
+    app.open('frequency', 2 * HOUR_MS);
     await pass();
     app.providers.heal();
     app.providers.grid.frequencyHz = () => 49.9;
-    await app.refresh.one('frequency');
+    await app.refresh.run(['frequency'], NEEDED);
     held[0].release();
-    await loading;
+    await pass();
     expect(app.cache.statusOf('frequency').latest.values.milliHz).toBe(49900);
     expect(app.summary('frequency', 'milliHz', recent()).mean).toBe(49900);
     expect(app.summary('frequency', 'milliHz', lastMs(2 * HOUR_MS))).toMatchObject({
@@ -198,14 +263,15 @@ test('clearing keeps snapshots and settings, and late replies do not refill the 
   await app.snapshots.save();
   const { settings, snapshots } = app.storage.contents();
   const held = holdReplies(app.providers, '*');
-  app.refresh.everything();
-  app.history.load('frequency', lastMs(7 * DAY_MS));
+  app.manual.retry();
+  const { stop } = app.open('frequency', 7 * DAY_MS);
   await pass();
+  stop();
   await app.clearCache();
   held[0].reply.status = 500;
   for (const { release } of held) release();
   await pass(MINUTE_MS);
-  expect(held).toHaveLength(9);
+  expect(held).toHaveLength(10);
   expect(app.storage.contents()).toEqual({ settings, snapshots });
   expect(FEED_IDS.filter(id => app.cache.statusOf(id).latest || app.cache.statusOf(id).lastError)).toEqual(
     [],

@@ -1,29 +1,28 @@
-import { parseJson } from '../utils/json';
 import { createSerialQueue } from '../utils/serialQueue';
-
-const VERSION = 1;
+import { createStoredFormat } from '../utils/storedFormat';
 
 /**
  * Something of the user's, under one key. `salvage(stored)` returns `{value, whole}`, with defaults in place of
- * what it cannot read. `onChange(value, problem)` reports null, 'read', 'damaged' or 'newer'.
+ * what it cannot read; `migrations` are as in utils/storedFormat.js.
+ * `onChange(value, problem)` reports null, 'read', 'damaged' or 'newer'.
  *
  * Nothing is written over a value that has not been read, and one that is not whole is copied aside in the
  * same atomic write that replaces it.
  */
-export function createSavedValue({ storage, key, salvage, newId, onChange }) {
+export function createSavedValue({ storage, key, migrations, salvage, newId, onChange }) {
+  const format = createStoredFormat(migrations);
   const enqueue = createSerialQueue();
-  let value = salvage(undefined).value;
+  let value = salvage({}).value;
   let problem = 'read';
   let unreadableText = null;
 
   async function read() {
     const text = await storage.getItem(key);
-    const stored = parseJson(text);
-    const salvaged = salvage(stored?.version === VERSION ? stored : undefined);
+    const stored = text === null ? { value: {} } : format.decode(text);
+    const salvaged = salvage(stored.value ?? {});
     value = salvaged.value;
-    unreadableText = salvaged.whole ? null : text;
-    if (unreadableText === null) problem = null;
-    else problem = stored?.version > VERSION ? 'newer' : 'damaged';
+    problem = stored.problem ?? (salvaged.whole ? null : 'damaged');
+    unreadableText = problem && text;
     onChange(value, problem);
   }
 
@@ -38,7 +37,7 @@ export function createSavedValue({ storage, key, salvage, newId, onChange }) {
         if (next === value) return;
         await storage.setMany({
           ...(unreadableText !== null && { [`set-aside/${key}/${newId()}`]: unreadableText }),
-          [key]: JSON.stringify({ version: VERSION, ...next }),
+          [key]: format.encode(next),
         });
         unreadableText = null;
         value = next;

@@ -1,28 +1,85 @@
 import { isWithin, MINUTE_MS } from '../utils/time';
+import { FEED_IDS } from './feeds';
+import { AUTOMATIC } from './refresh';
 
 /** A reading is up to 142 s old on arrival, so a healthy feed would go stale between 5-minute refreshes. */
 const TOP_UP_MS = 2 * MINUTE_MS;
-const TOP_UP_SETTING_MINUTES = 5;
+export const TOP_UP_SETTING_MINUTES = 5;
+/** A detail that opens on a value fetched longer ago than this fetches it again. */
+const RECENT_MS = 5 * MINUTE_MS;
 
-/** Starts whatever automatic refresh is due. Safe to call at any time. */
-export function refreshIfDue({ clock, settings, refresh, cache }) {
-  const { disclaimerAccepted, refreshMinutes } = settings.store.getState();
-  const { connected, offline, owed, lastFullMs, loadingIds } = refresh.store.getState();
-  if (!disclaimerAccepted || !connected || !clock.store.getState().foreground) return;
-  if (offline && !owed) return;
+/** Starts each automatic refresh when it is due. */
+export function createSchedule({ cache, clock, connection, refresh, settings }) {
+  /** True while a full refresh is due whatever the interval. */
+  let owed = true;
+  /** An emptied cache waits for the interval, or for a screen that shows current values. */
+  let cleared = false;
+  let lastFullMs = null;
+  let lastTopUpMs = null;
+  let fullsInFlight = 0;
 
-  const nowMs = clock.now();
-  if (owed || (refreshMinutes > 0 && !isWithin(refreshMinutes * MINUTE_MS, lastFullMs, nowMs))) {
-    refresh.automatic();
-    return;
+  /** Every full refresh goes through here, so that the interval runs from the last one. */
+  async function refreshAll(cause) {
+    if (!connection.store.getState().signal) return [];
+    owed = cleared = false;
+    lastFullMs = lastTopUpMs = clock.now();
+    fullsInFlight++;
+    const outcomes = await refresh.run(FEED_IDS, cause);
+    fullsInFlight--;
+    return outcomes;
   }
-  const { lastSuccessMs, lastError } = cache.statusOf('frequency');
-  const topUpDue =
-    refreshMinutes === TOP_UP_SETTING_MINUTES &&
-    lastSuccessMs !== null &&
-    lastError === null &&
-    !isWithin(TOP_UP_MS, lastSuccessMs, nowMs) &&
-    // Waits out a full refresh, which may be holding back frequency's failure.
-    loadingIds.length === 0;
-  if (topUpDue) refresh.one('frequency');
+
+  function check() {
+    if (!connection.store.getState().signal) return;
+    const { refreshMinutes } = settings.store.getState();
+    const nowMs = clock.now();
+    if (
+      (owed && !cleared) ||
+      (refreshMinutes > 0 && !isWithin(refreshMinutes * MINUTE_MS, lastFullMs, nowMs))
+    ) {
+      refreshAll(AUTOMATIC);
+    } else if (
+      refreshMinutes === TOP_UP_SETTING_MINUTES &&
+      !cleared &&
+      !isWithin(TOP_UP_MS, lastTopUpMs, nowMs)
+    ) {
+      lastTopUpMs = nowMs;
+      refresh.run(['frequency'], AUTOMATIC);
+    }
+  }
+
+  connection.store.subscribe((state, before) => {
+    if (state.signal !== before.signal) {
+      // A refresh that is cut off is made again, and so is one that found no connection.
+      owed ||= refresh.isLoading() || state.offline || state.network !== before.network;
+      refresh.forgetInFlight();
+    } else if (before.offline && !state.offline) {
+      // The reply that ended it may have been for one feed only.
+      owed ||= fullsInFlight === 0;
+    }
+    check();
+  });
+  clock.store.subscribe(check);
+  settings.store.subscribe(check);
+
+  return {
+    refreshAll,
+
+    noteCleared() {
+      cleared = true;
+    },
+
+    /** For a screen that shows every feed's current value. */
+    refillIfCleared() {
+      owed ||= cleared;
+      cleared = false;
+      check();
+    },
+
+    /** For a screen that is about one feed, whatever the auto-refresh setting. */
+    catchUp(feedId) {
+      if (!isWithin(RECENT_MS, cache.statusOf(feedId).lastSuccessMs, clock.now()))
+        refresh.run([feedId], AUTOMATIC);
+    },
+  };
 }

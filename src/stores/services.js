@@ -1,22 +1,24 @@
 import { createCache } from './cache/cache';
 import { createClock } from './clock';
-import { FEED_IDS } from './feeds';
-import { createHistory } from './history';
+import { createConnection } from './connection';
+import { createLoad } from './load';
+import { createManualRefresh } from './manualRefresh';
 import { createRefresh } from './refresh';
-import { refreshIfDue } from './schedule';
+import { createRequest } from './request';
+import { createSchedule } from './schedule';
 import { createSettings } from './settings';
 import { createSnapshots } from './snapshots';
 import { createToast, storageFailure } from './toast';
 
 /** Every store, wired together and loaded. Nothing here needs React or a device. */
 export async function openServices({ storage, createFeed, newId, now = () => Date.now() }) {
-  const gridFeed = createFeed({ now, openNote: name => cache.openNote(name) });
-  const cache = createCache({ storage, gridFeed, now });
+  const cache = createCache({ storage, now });
   const clock = createClock(now);
   const toast = createToast();
-  const refresh = createRefresh({ cache, now });
-  const history = createHistory({ cache });
-  const snapshots = createSnapshots({ storage, cache, now, newId });
+  const connection = createConnection();
+  const request = createRequest({ gridFeed: createFeed({ now }), connection });
+  const refresh = createRefresh({ cache, connection, request, now });
+  const snapshots = createSnapshots({ storage, cache, refresh, now, newId });
   const settings = createSettings({
     storage,
     newId,
@@ -24,42 +26,30 @@ export async function openServices({ storage, createFeed, newId, now = () => Dat
   });
   await Promise.all([cache.open(), settings.load(), snapshots.load()]);
 
-  const checkSchedule = () => refreshIfDue({ clock, settings, refresh, cache });
-  clock.store.subscribe(checkSchedule);
-  settings.store.subscribe(checkSchedule);
+  const allowRequests = () =>
+    connection.setAllowed(clock.store.getState().foreground && settings.store.getState().disclaimerAccepted);
+  clock.store.subscribe(allowRequests);
+  settings.store.subscribe(allowRequests);
+  const schedule = createSchedule({ cache, clock, connection, refresh, settings });
 
   return {
     cache,
     clock,
-    history,
+    connection,
     refresh,
+    schedule,
     settings,
     snapshots,
     toast,
-
-    setForeground(foreground) {
-      if (foreground === clock.store.getState().foreground) return;
-      if (!foreground) FEED_IDS.forEach(history.stop);
-      refresh.setForeground(foreground);
-      clock.setForeground(foreground);
-    },
-
-    setConnected(connected) {
-      refresh.setConnected(connected);
-      checkSchedule();
-    },
-
-    /** Runs a refresh that the user asked for, or says why not. */
-    async refreshManually(run) {
-      const waitSeconds = refresh.claimManual();
-      if (waitSeconds > 0) toast.show(`Just refreshed. Try again in ${waitSeconds} s.`);
-      else await run();
-    },
+    manual: createManualRefresh({ connection, refresh, schedule, toast, now }),
+    createLoad: (feedId, rangeAt) =>
+      createLoad({ cache, connection, refresh, request, now }, feedId, rangeAt),
 
     clearCache() {
-      FEED_IDS.forEach(history.stop);
-      refresh.forget();
-      return cache.clear();
+      schedule.noteCleared();
+      const removed = cache.clear();
+      connection.cancelRequests();
+      return removed;
     },
   };
 }

@@ -5,36 +5,42 @@ import { createSavedValue } from './savedValue';
 
 export const REFRESH_MINUTES = [0, 5, 15, 30];
 
+const MIGRATIONS = [];
+
 const isTileList = tiles =>
   Array.isArray(tiles) &&
-  tiles.length === FEED_IDS.length &&
-  FEED_IDS.every(id => tiles.some(tile => tile?.tileId === id && typeof tile.visible === 'boolean'));
+  tiles.every(tile => FEED_IDS.includes(tile?.tileId) && typeof tile.visible === 'boolean') &&
+  new Set(tiles.map(tile => tile.tileId)).size === tiles.length;
 
 /** Each field's default and check. A tile's position is its place in `tiles`. */
 const FIELDS = {
   demandUnit: ['GW', unit => Object.keys(DEMAND_UNITS).includes(unit)],
   refreshMinutes: [5, minutes => REFRESH_MINUTES.includes(minutes)],
   disclaimerAccepted: [false, accepted => typeof accepted === 'boolean'],
-  tiles: [FEED_IDS.map(tileId => ({ tileId, visible: true })), isTileList],
+  tiles: [[], isTileList],
 };
 
+/** Absent is not damaged: a setting or a tile that the stored value predates takes its default. */
 function salvage(stored) {
   const fields = Object.entries(FIELDS);
+  const value = Object.fromEntries(
+    fields.map(([name, [fallback, isValid]]) => [name, isValid(stored[name]) ? stored[name] : fallback]),
+  );
+  const unlisted = FEED_IDS.filter(id => !value.tiles.some(tile => tile.tileId === id));
   return {
-    value: Object.fromEntries(
-      fields.map(([name, [fallback, isValid]]) => [name, isValid(stored?.[name]) ? stored[name] : fallback]),
-    ),
-    whole: fields.every(([name, [, isValid]]) => isValid(stored?.[name])),
+    value: { ...value, tiles: [...value.tiles, ...unlisted.map(tileId => ({ tileId, visible: true }))] },
+    whole: fields.every(([name, [, isValid]]) => stored[name] === undefined || isValid(stored[name])),
   };
 }
 
 /** A change applies at once. If it cannot be saved it still holds until the app closes, and goes out with the next. */
 export function createSettings({ storage, newId, onSaveFailed }) {
-  const store = createStore(() => ({ ...salvage(undefined).value, problem: null }));
+  const store = createStore(() => ({ ...salvage({}).value, problem: null }));
   const changes = {};
   const saved = createSavedValue({
     storage,
     key: 'settings',
+    migrations: MIGRATIONS,
     salvage,
     newId,
     onChange: (value, problem) => store.setState({ ...value, ...changes, problem }),

@@ -1,18 +1,21 @@
 import { createStore } from 'zustand/vanilla';
-import { METRICS, toConditions } from '../utils/conditions';
 import { isoInstant, parseInstant } from '../utils/isoTime';
 import { isRecord } from '../utils/json';
-import { cleanLabel } from '../utils/label';
+import { cleanLabel, isBlank } from '../utils/label';
 import { SOURCES, totalMW } from '../utils/mix';
 import { isWithin, SECOND_MS } from '../utils/time';
+import { toConditions } from './conditions';
+import { FEED_IDS, FEEDS } from './feeds';
 import { createSavedValue } from './savedValue';
 
 export const MAX_SNAPSHOTS = 200;
 const DOUBLE_TAP_MS = SECOND_MS;
+const MIGRATIONS = [];
 
 const isInstant = text => !Number.isNaN(parseInstant(text));
+const FIELDS = FEED_IDS.map(id => FEEDS[id].metric.field);
 
-/** A snapshot is `{id, label, createdAt}` and the conditions (utils/conditions.js) at that time. */
+/** A snapshot is `{id, label, createdAt}` and the conditions (conditions.js) at that time. It may predate a metric. */
 const isSnapshot = item =>
   isRecord(item) &&
   typeof item.id === 'string' &&
@@ -20,62 +23,73 @@ const isSnapshot = item =>
   isInstant(item.createdAt) &&
   isRecord(item.asOf) &&
   Array.isArray(item.estimated) &&
-  METRICS.every(
-    ({ field }) => item[field] === null || (Number.isFinite(item[field]) && isInstant(item.asOf[field])),
+  FIELDS.every(
+    field => (item[field] ?? null) === null || (Number.isFinite(item[field]) && isInstant(item.asOf[field])),
   ) &&
   (item.mix === null ||
     (SOURCES.every(({ id }) => Number.isFinite(item.mix?.[id])) && totalMW(item.mix) > 0));
 
-function salvage(stored) {
-  const listed = Array.isArray(stored?.items) ? stored.items : null;
-  const items = [...new Map((listed ?? []).filter(isSnapshot).map(item => [item.id, item])).values()];
-  return { value: { items }, whole: items.length === listed?.length };
+function salvage({ items: listed = [] }) {
+  const readable = Array.isArray(listed) ? listed.filter(isSnapshot) : [];
+  const items = [...new Map(readable.map(item => [item.id, item])).values()].map(item =>
+    item.label !== null && isBlank(item.label) ? { ...item, label: null } : item,
+  );
+  return { value: { items }, whole: Array.isArray(listed) && items.length === listed.length };
 }
 
 /** Newest first. The list changes only once storage has, and each action rejects if storage fails. */
-export function createSnapshots({ storage, cache, now, newId }) {
-  const store = createStore(() => ({ items: [], problem: null }));
+export function createSnapshots({ storage, cache, refresh, now, newId }) {
+  const store = createStore(() => ({
+    items: [],
+    problem: null,
+    /** What Undo would restore, oldest deletion first: `{snapshot, olderIds}`. */
+    deleted: [],
+  }));
   const saved = createSavedValue({
     storage,
     key: 'snapshots',
+    migrations: MIGRATIONS,
     salvage,
     newId,
     onChange: ({ items }, problem) => store.setState({ items, problem }),
   });
   let lastSave = null;
 
-  /** Resolves to false when the list is full. */
-  async function insert(snapshot, indexIn) {
-    let fits = true;
-    await saved.update(value => {
-      const { items } = value;
-      if (items.some(item => item.id === snapshot.id)) return value;
-      fits = items.length < MAX_SNAPSHOTS;
-      const index = indexIn(items);
-      return fits ? { items: [...items.slice(0, index), snapshot, ...items.slice(index)] } : value;
-    });
-    return fits;
+  async function saveCurrent() {
+    await refresh.settled();
+    const conditions = toConditions(feedId => cache.statusOf(feedId).latest);
+    if (FIELDS.every(field => conditions[field] === null)) return { refused: 'empty' };
+    const snapshot = { id: newId(), label: null, createdAt: isoInstant(now()), ...conditions };
+    await saved.update(value =>
+      value.items.length < MAX_SNAPSHOTS ? { items: [snapshot, ...value.items] } : value,
+    );
+    return store.getState().items.includes(snapshot) ? { snapshot } : { refused: 'full' };
+  }
+
+  function withRestored(items, { snapshot, olderIds }) {
+    if (items.length >= MAX_SNAPSHOTS || items.includes(snapshot)) return items;
+    const index = items.filter(item => !olderIds.has(item.id)).length;
+    return [...items.slice(0, index), snapshot, ...items.slice(index)];
   }
 
   return {
     store,
     load: saved.load,
 
-    /** A tap soon after the last, or while that is still saving, is the same snapshot again. */
-    async save() {
-      if (!lastSave?.saving && !isWithin(DOUBLE_TAP_MS, lastSave?.timeMs ?? null, now())) {
-        const conditions = toConditions(feedId => cache.statusOf(feedId).latest);
-        lastSave = {
-          timeMs: now(),
-          snapshot: { id: newId(), label: null, createdAt: isoInstant(now()), ...conditions },
-        };
-      }
-      const save = Object.assign(lastSave, { saving: true });
-      try {
-        return await insert(save.snapshot, () => 0);
-      } finally {
-        save.saving = false;
-      }
+    /**
+     * Waits for any refresh in flight. Resolves to `{snapshot}`, or `{refused}`, which is 'empty' or 'full'.
+     * A tap while that is saving, or just after, is the same save again.
+     */
+    save() {
+      if (lastSave && (lastSave.endedMs === null || isWithin(DOUBLE_TAP_MS, lastSave.endedMs, now())))
+        return lastSave.result;
+      const save = { endedMs: null, result: saveCurrent() };
+      lastSave = save;
+      save.result.then(
+        ({ snapshot }) => (save.endedMs = snapshot ? now() : -Infinity),
+        () => (save.endedMs = -Infinity),
+      );
+      return save.result;
     },
 
     rename: (id, typed) =>
@@ -83,17 +97,28 @@ export function createSnapshots({ storage, cache, now, newId }) {
         items: items.map(item => (item.id === id ? { ...item, label: cleanLabel(typed) } : item)),
       })),
 
-    /** Resolves to a function that puts the snapshot back in its place, or to null if it was already gone. */
     async remove(id) {
-      let undo = null;
+      let deletion = null;
       await saved.update(value => {
         const index = value.items.findIndex(item => item.id === id);
         if (index < 0) return value;
         const olderIds = new Set(value.items.slice(index + 1).map(item => item.id));
-        undo = () => insert(value.items[index], items => items.filter(item => !olderIds.has(item.id)).length);
+        deletion = { snapshot: value.items[index], olderIds };
         return { items: value.items.filter(item => item.id !== id) };
       });
-      return undo;
+      if (deletion) store.setState(({ deleted }) => ({ deleted: [...deleted, deletion] }));
     },
+
+    /** Puts each deleted snapshot back in its place. Any that the limit keeps out stays in `deleted`. */
+    async undo() {
+      await saved.update(({ items }) => ({
+        items: store.getState().deleted.reduceRight(withRestored, items),
+      }));
+      store.setState(({ items, deleted }) => ({
+        deleted: deleted.filter(({ snapshot }) => !items.includes(snapshot)),
+      }));
+    },
+
+    forgetDeleted: () => store.setState({ deleted: [] }),
   };
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { openStores, pass, withFakeClock } from '../../test/openStores';
 
 withFakeClock();
@@ -20,25 +21,33 @@ test('repeated taps on Save make one snapshot', async () => {
   expect(idsOf(app)).toHaveLength(1);
 });
 
-test('undo restores the same id and place, once, even after another save', async () => {
-  const app = await openStores();
-  await saveMany(app, 3);
-  const before = idsOf(app);
-  const [undo, second] = await Promise.all([
-    app.snapshots.remove(before[1]),
-    app.snapshots.remove(before[1]),
-  ]);
-  await saveMany(app, 1);
-  await Promise.all([undo(), undo()]);
-  expect(second).toBeNull();
-  expect(idsOf(await app.restart()).slice(1)).toEqual(before);
+test('undo restores every deletion to its place, once, even after another save', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.nat(4), { minLength: 1 }), async places => {
+      const app = await openStores();
+      await saveMany(app, 5);
+      const before = idsOf(app);
+      await Promise.all(places.map(place => app.snapshots.remove(before[place])));
+      await saveMany(app, 1);
+      await Promise.all([app.snapshots.undo(), app.snapshots.undo()]);
+      expect(idsOf(await app.restart({ connected: false })).slice(1)).toEqual(before);
+      jest.clearAllTimers();
+    }),
+    { numRuns: 20 },
+  );
 });
 
 test('neither a save nor an undo goes past 200', async () => {
   const app = await openStores();
   await saveMany(app, 200);
-  expect(await app.snapshots.save()).toBe(false);
-  const undo = await app.snapshots.remove(idsOf(app)[5]);
+  expect(await app.snapshots.save()).toEqual({ refused: 'full' });
+  for (const id of idsOf(app).slice(5, 7)) await app.snapshots.remove(id);
   await saveMany(app, 1);
-  expect([await undo(), idsOf(app).length]).toEqual([false, 200]);
+  await app.snapshots.undo();
+  expect([idsOf(app).length, app.snapshots.store.getState().deleted.length]).toEqual([200, 1]);
+});
+
+test('a snapshot keeps which values were estimates', async () => {
+  const { snapshot } = await (await openStores()).snapshots.save();
+  expect(snapshot.estimated).toEqual(['carbonG', 'lowCarbonPct']);
 });

@@ -1,23 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '../utils/time';
 
-/** One passing message at a time: `{message, action?: {label, onPress}}`. */
+const SHOWN_MS = 4 * SECOND_MS;
+
+/** One passing message at a time. */
 export function createToast() {
-  const store = createStore(() => ({ toast: null }));
+  const store = createStore(() => ({ message: null }));
   let timer = null;
 
   function dismiss() {
     clearTimeout(timer);
-    store.setState({ toast: null });
+    store.setState({ message: null });
   }
 
   return {
     store,
     dismiss,
-    show(message, action) {
+    show(message) {
       clearTimeout(timer);
-      timer = setTimeout(dismiss, (action ? 10 : 4) * SECOND_MS);
-      store.setState({ toast: { message, action } });
+      timer = setTimeout(dismiss, SHOWN_MS);
+      store.setState({ message });
     },
   };
 }

@@ -7,3 +7,10 @@ export const CARBON_BANDS = [
 ];
 
 export const carbonBand = gramsPerKWh => CARBON_BANDS.find(band => Math.round(gramsPerKWh) < band.belowG);
+
+/** "under 50", "50–149" or "350 and over". */
+export function describeBandLimits(band) {
+  const fromG = CARBON_BANDS[CARBON_BANDS.indexOf(band) - 1]?.belowG;
+  if (!fromG) return `under ${band.belowG}`;
+  return band.belowG === Infinity ? `${fromG} and over` : `${fromG}–${band.belowG - 1}`;
+}

@@ -2,25 +2,8 @@ import { DAY_MS, stepsIn } from './time';
 
 // Days here are `{timeMs, value}`: the date's UTC midnight and the stock in GWh, oldest first.
 
-const SPIKE_GWH = 1500;
-const HALF_WINDOW_DAYS = 3;
 /** Nearest first; the earlier day wins a tie. */
 const FALLBACK_DAYS = [0, -1, 1, -2, 2, -3, 3];
-
-function median(values) {
-  const sorted = [...values].sort((a, b) => a - b);
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
-}
-
-/** Drops days far from the week centred on them. The newest three stay: a trailing test rejects real cold snaps. */
-export const withoutSpikes = days =>
-  days.filter((day, i) => {
-    if (i >= days.length - HALF_WINDOW_DAYS) return true;
-    const week = days
-      .slice(Math.max(0, i - HALF_WINDOW_DAYS), i + HALF_WINDOW_DAYS + 1)
-      .filter(other => Math.abs(other.timeMs - day.timeMs) <= HALF_WINDOW_DAYS * DAY_MS);
-    return Math.abs(day.value - median(week.map(other => other.value))) <= SPIKE_GWH;
-  });
 
 export function yearEarlierMs(timeMs) {
   const date = new Date(timeMs);

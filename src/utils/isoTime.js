@@ -1,29 +1,57 @@
-import { DAY_MS, floorTo, SECOND_MS } from './time';
+import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS, SECOND_MS } from './time';
 
-const USUAL = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\dZ$/;
-const ANY = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))?(?:Z|([+-]\d\d):?(\d\d)?)?$/i;
+/** The form that nearly every reading has, on the days that every month has. */
+const USUAL = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\dZ$/;
+const ANY =
+  /^(\d{4})-(\d\d)-(\d\d)[T ]([01]\d|2[0-4]):([0-5]\d)(?::([0-5]\d))?(?:[.,](\d+))?(?:Z|([+-])([01]\d):?([0-5]\d)?)?$/i;
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+
+/** 1 to 12 for "Jan" to "DEC", else 0. */
+const monthNumber = name => MONTHS.indexOf(name.toLowerCase()) + 1;
+
+/** UTC midnight, or NaN for a day that the calendar lacks. */
+function calendarDayMs(year, month, day) {
+  const date = new Date(Date.UTC(year, month - 1, day));
+  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.getTime() : NaN;
+}
 
 /**
- * Milliseconds for an ISO date and time, or NaN. Other spellings are rewritten first, because Hermes
- * reads fewer than V8 and both would take a time with no zone as the phone's; providers mean UTC.
+ * Milliseconds for an ISO date and time, or NaN. Only the usual form is left to the engine: Hermes reads fewer
+ * spellings than V8, rolls impossible fields over, and takes a time with no zone as the phone's, not as UTC.
  */
 export function parseInstant(text) {
   if (typeof text !== 'string') return NaN;
   if (USUAL.test(text)) return Date.parse(text);
   const parts = ANY.exec(text.trim());
   if (!parts) return NaN;
-  const [, date, minute, seconds = ':00', fraction = '', zoneHours = '+00', zoneMinutes = '00'] = parts;
-  return Date.parse(
-    `${date}T${minute}${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}${zoneHours}:${zoneMinutes}`,
-  );
+  const [
+    ,
+    year,
+    month,
+    day,
+    hours,
+    minutes,
+    seconds = 0,
+    fraction = '',
+    sign,
+    zoneHours = 0,
+    zoneMinutes = 0,
+  ] = parts;
+  const intoDayMs =
+    hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS + Number(fraction.padEnd(3, '0').slice(0, 3));
+  const zoneMs = (sign === '-' ? -1 : 1) * (zoneHours * HOUR_MS + zoneMinutes * MINUTE_MS);
+  return intoDayMs > DAY_MS
+    ? NaN
+    : calendarDayMs(Number(year), Number(month), Number(day)) + intoDayMs - zoneMs;
 }
 
-/** UTC midnight of the `YYYY-MM-DD` that the text starts with, or NaN. */
+/** UTC midnight of the `YYYY-MM-DD` or `DD-MON-YYYY` that the text starts with, or NaN. */
 export function parseDate(text) {
   if (typeof text !== 'string') return NaN;
-  const date = text.trim().slice(0, 10);
-  const timeMs = parseInstant(`${date}T00:00:00Z`);
-  return !Number.isNaN(timeMs) && isoDate(timeMs) === date ? timeMs : NaN;
+  const iso = /^\s*(\d{4})-(\d\d)-(\d\d)(?!\d)/.exec(text);
+  if (iso) return calendarDayMs(Number(iso[1]), Number(iso[2]), Number(iso[3]));
+  const named = /^\s*(\d\d?)-([a-z]{3})-(\d{4})(?!\d)/i.exec(text);
+  return named ? calendarDayMs(Number(named[3]), monthNumber(named[2]), Number(named[1])) : NaN;
 }
 
 export const isoDate = timeMs => new Date(timeMs).toISOString().slice(0, 10);

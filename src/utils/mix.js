@@ -1,3 +1,5 @@
+import { roundTo } from './formatNumber';
+
 /** A mix maps each source's id to its output in MW. Imports are no part of it. */
 export const SOURCES = [
   { id: 'wind', name: 'Wind', lowCarbon: true },
@@ -15,13 +17,36 @@ export const bySource = valueOf => Object.fromEntries(SOURCES.map(({ id }) => [i
 
 export const totalMW = mix => sumMW(mix, SOURCES);
 
-export const sharePct = (mix, sourceId) => (100 * mix[sourceId]) / totalMW(mix);
-
 const LOW_CARBON = SOURCES.filter(source => source.lowCarbon);
 
 export const lowCarbonPct = mix => (100 * sumMW(mix, LOW_CARBON)) / totalMW(mix);
 
+/** Shares `tenths` among the sources by largest remainder. */
+function apportion(mix, sources, tenths) {
+  const exact = sources.map(({ id }) => ({ id, tenths: (1000 * mix[id]) / totalMW(mix) }));
+  const spare = tenths - exact.reduce((sum, share) => sum + Math.floor(share.tenths), 0);
+  return exact
+    .sort((a, b) => (b.tenths % 1) - (a.tenths % 1))
+    .map((share, i) => [share.id, (Math.floor(share.tenths) + Number(i < spare)) / 10]);
+}
+
+/** Each source's percentage to one decimal, adding up to 100.0 and, for the low-carbon ones, to that share as shown. */
+export function sharesPct(mix) {
+  const lowCarbonTenths = Math.round(10 * roundTo(lowCarbonPct(mix), 1));
+  const others = SOURCES.filter(source => !source.lowCarbon);
+  return Object.fromEntries([
+    ...apportion(mix, LOW_CARBON, lowCarbonTenths),
+    ...apportion(mix, others, 1000 - lowCarbonTenths),
+  ]);
+}
+
 export const renewablesBeatGas = mix => mix.wind + mix.solar > mix.gas;
 
-export const windAndSolarLead = mix =>
-  SOURCES.every(({ id }) => id === 'wind' || id === 'solar' || mix.wind + mix.solar > mix[id]);
+/** How wind and solar together stand against gas, and against every other source. */
+export function describeLead(mix) {
+  if (!renewablesBeatGas(mix)) return 'Wind and solar together do not exceed gas.';
+  const rival = SOURCES.find(({ id }) => id !== 'wind' && id !== 'solar' && mix[id] >= mix.wind + mix.solar);
+  return rival
+    ? `Wind and solar together exceed gas, though not ${rival.name.toLowerCase()}.`
+    : 'Wind and solar lead: together they exceed every other source.';
+}

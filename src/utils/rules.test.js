@@ -3,12 +3,13 @@ import { carbonBand } from './carbon';
 import { formatNumber, formatSigned } from './formatNumber';
 import { frequencyStatus, toMilliHz } from './frequency';
 import { isStale } from './freshness';
-import { ninetyDays, withoutSpikes, yearOnYear } from './gas';
+import { ninetyDays, yearOnYear } from './gas';
 import { isoDate, parseDate } from './isoTime';
-import { cleanLabel } from './label';
+import { cleanLabel, limitEdit } from './label';
 import { describeFlow } from './links';
-import { renewablesBeatGas, windAndSolarLead } from './mix';
-import { addSpan, isSpanList, spansHold, subtractSpans } from './spans';
+import { bySource, describeLead, lowCarbonPct, renewablesBeatGas, sharesPct, SOURCES, totalMW } from './mix';
+import { isSpanList, mergeSpans, spansHold, subtractSpans } from './spans';
+import { createStoredFormat } from './storedFormat';
 import { DAY_MS, MINUTE_MS } from './time';
 
 test.each([
@@ -28,7 +29,13 @@ test.each([
 
 test('a reading is fresh at 300 s and stale at 301 s; one a little ahead of the clock is fresh', () => {
   const agesMs = [300_000, 300_999, 301_000, -10 * MINUTE_MS, -DAY_MS];
-  expect(agesMs.map(ageMs => isStale('frequency', 0, ageMs))).toEqual([false, false, true, false, true]);
+  expect(agesMs.map(ageMs => isStale({ freshMs: 5 * MINUTE_MS }, 0, ageMs))).toEqual([
+    false,
+    false,
+    true,
+    false,
+    true,
+  ]);
 });
 
 test('carbon is banded on its rounded value', () => {
@@ -46,10 +53,61 @@ test('carbon is banded on its rounded value', () => {
 
 test('wind and solar can beat gas without leading, and a tie is no lead', () => {
   const mix = { wind: 3000, solar: 1000, gas: 2000, nuclear: 4000, biomass: 0, hydro: 0, other: 0 };
-  expect([renewablesBeatGas(mix), windAndSolarLead(mix)]).toEqual([true, false]);
+  expect([renewablesBeatGas(mix), describeLead(mix)]).toEqual([
+    true,
+    'Wind and solar together exceed gas, though not nuclear.',
+  ]);
   expect(renewablesBeatGas({ ...mix, gas: 4000 })).toBe(false);
-  expect(windAndSolarLead({ ...mix, nuclear: 3999 })).toBe(true);
+  expect(describeLead({ ...mix, nuclear: 3999 })).toMatch(/^Wind and solar lead/);
 });
+
+test('shares add up to 100.0 and to the low-carbon share, each within a tenth of the truth', () => {
+  fc.assert(
+    fc.property(fc.record(bySource(() => fc.nat(20000))), mix => {
+      fc.pre(totalMW(mix) > 0);
+      const shares = sharesPct(mix);
+      const sum = sources =>
+        formatNumber(
+          sources.reduce((total, { id }) => total + shares[id], 0),
+          1,
+        );
+      expect(sum(SOURCES)).toBe('100.0');
+      expect(sum(SOURCES.filter(source => source.lowCarbon))).toBe(formatNumber(lowCarbonPct(mix), 1));
+      expect(
+        SOURCES.filter(({ id }) => Math.abs(shares[id] - (100 * mix[id]) / totalMW(mix)) >= 0.1),
+      ).toEqual([]);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('a stored value passes through each migration after its own version', () => {
+  const format = createStoredFormat([({ a }) => ({ b: a + 1 }), ({ b }) => ({ c: b * 10 })]);
+  const texts = ['{"version":1,"a":1}', '{"version":2,"b":2}', format.encode({ c: 20 })];
+  expect(texts.map(format.decode)).toEqual(new Array(3).fill({ value: { c: 20 } }));
+  expect(['{"version":4}', '{"version":0}', '[]'].map(text => format.decode(text).problem)).toEqual([
+    'newer',
+    'damaged',
+    'damaged',
+  ]);
+});
+
+test('at the label’s limit it is the typed characters that give way, wherever they go', () => {
+  fc.assert(
+    fc.property(fc.nat(40), fc.nat(40), fc.nat(50), (length, place, typedLength) => {
+      const old = [...'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMN'].slice(0, length);
+      const typing = count => old.toSpliced(place, 0, '🌬️'.repeat(count)).join('');
+      expect(limitEdit(old.join(''), typing(typedLength))).toBe(typing(Math.min(typedLength, 40 - length)));
+    }),
+  );
+});
+
+test.each(['\u200b', '\u200d\u2060 ', '\u3164', '\u2800\u2800', '\u00ad\ufe0f', '\u202e'])(
+  'the label %j is blank',
+  typed => {
+    expect(cleanLabel(typed)).toBeNull();
+  },
+);
 
 test('numbers have commas, round halves up and are never -0 or NaN', () => {
   expect([formatNumber(1234567), formatNumber(1.005, 2), formatNumber(-0.04, 1), formatNumber(NaN)]).toEqual([
@@ -86,9 +144,9 @@ test('spans add and subtract as sets of moments do', () => {
   const spans = fc.array(fc.tuple(fc.nat(30), fc.nat(30)).map(pair => pair.sort((a, b) => a - b)));
   fc.assert(
     fc.property(spans, spans, fc.nat(30), (added, removed, timeMs) => {
-      const union = added.reduce(addSpan, []);
+      const union = mergeSpans(added);
       expect(isSpanList(union)).toBe(true);
-      expect(spansHold(subtractSpans(union, removed), timeMs)).toBe(
+      expect(spansHold(subtractSpans(union, mergeSpans(removed)), timeMs)).toBe(
         spansHold(added, timeMs) && !spansHold(removed, timeMs),
       );
     }),
@@ -97,7 +155,6 @@ test('spans add and subtract as sets of moments do', () => {
 
 describe('gas', () => {
   const day = (date, value = 10000) => ({ timeMs: parseDate(date), value });
-  const run = values => values.map((value, i) => ({ timeMs: i * DAY_MS, value }));
 
   test.each([
     ['2026-10-14', ['2025-10-13', '2025-10-14'], '2025-10-14'],
@@ -111,14 +168,6 @@ describe('gas', () => {
       day(newest),
     );
     expect(change && isoDate(change.then.timeMs)).toBe(expected);
-  });
-
-  test('a one-day spike is dropped, but not a cold snap or the newest three days', () => {
-    expect(
-      withoutSpikes(run([9000, 9000, 13000, 9000, 9000, 9000, 9000])).map(({ value }) => value),
-    ).not.toContain(13000);
-    expect(withoutSpikes(run([9000, 9000, 9000, 8100, 7200, 6300, 5400, 4500, 3600]))).toHaveLength(9);
-    expect(withoutSpikes(run([9000, 9000, 9000, 9000, 13000, 9000, 9000]))).toHaveLength(7);
   });
 
   test('last year is overlaid by calendar date across a leap day', () => {

@@ -1,17 +1,17 @@
 /**
- * A series is `{stepMs, usual?, pages: [{startMs, values}]}`. Pages are in time order and may be absent;
+ * A series is `{stepMs, usual?, chunks: [{startMs, values}]}`. Chunks are in time order and may be absent;
  * `values[i]` is the reading at `startMs + i × stepMs`, or null. A `values` array never changes.
  */
 
 const resultsByValues = new WeakMap();
 
 /**
- * Runs `compute(values, start, end)` on each page's part of the range. Results for whole pages are
+ * Runs `compute(values, start, end)` on each chunk's part of the range. Results for whole chunks are
  * remembered under `memoKey`, so a redraw only works through the two ends of the range.
  */
-export function mapPages({ stepMs, pages }, { fromMs, toMs }, memoKey, compute) {
+export function mapChunks({ stepMs, chunks }, { fromMs, toMs }, memoKey, compute) {
   const parts = [];
-  for (const { startMs, values } of pages) {
+  for (const { startMs, values } of chunks) {
     const start = Math.max(0, Math.ceil((fromMs - startMs) / stepMs));
     const end = Math.min(values.length, Math.floor((toMs - startMs) / stepMs) + 1);
     if (start >= end) continue;
@@ -28,7 +28,7 @@ export function mapPages({ stepMs, pages }, { fromMs, toMs }, memoKey, compute) 
 }
 
 /** Every reading in the range as `{timeMs, value}`. For short series only. */
-export const pointsIn = ({ stepMs, pages }, { fromMs, toMs }) =>
-  pages
+export const pointsIn = ({ stepMs, chunks }, { fromMs, toMs }) =>
+  chunks
     .flatMap(({ startMs, values }) => values.map((value, i) => ({ timeMs: startMs + i * stepMs, value })))
     .filter(({ timeMs, value }) => value !== null && timeMs >= fromMs && timeMs <= toMs);

@@ -1,4 +1,4 @@
-import { mapPages } from './series';
+import { mapChunks } from './series';
 
 const ANY_VALUE = [-Infinity, Infinity];
 
@@ -43,7 +43,7 @@ function summariseSlots(values, start, end, [usualLow, usualHigh]) {
  */
 export function summarise(series, range) {
   const { stepMs, usual = ANY_VALUE } = series;
-  const parts = mapPages(series, range, `summary ${usual}`, (values, start, end) =>
+  const parts = mapChunks(series, range, `summary ${usual}`, (values, start, end) =>
     summariseSlots(values, start, end, usual),
   );
   let min = null;

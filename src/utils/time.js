@@ -4,7 +4,7 @@ export const HALF_HOUR_MS = 30 * MINUTE_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** How far the phone's clock may run slow and still get the newest data. */
+/** How far the phone's clock may be out before it is called wrong. */
 export const CLOCK_SLACK_MS = 15 * MINUTE_MS;
 
 export const floorTo = (value, step) => Math.floor(value / step) * step;
@@ -13,6 +13,8 @@ export const ceilTo = (value, step) => Math.ceil(value / step) * step;
 /** False once the period is over, and also when the clock has been set back past `sinceMs`. */
 export const isWithin = (periodMs, sinceMs, nowMs) =>
   sinceMs !== null && nowMs >= sinceMs && nowMs - sinceMs < periodMs;
+
+export const isInRange = ({ fromMs, toMs }, timeMs) => timeMs >= fromMs && timeMs <= toMs;
 
 /** Every multiple of `stepMs` in the range, both ends included. */
 export function stepsIn({ fromMs, toMs }, stepMs) {

@@ -92,6 +92,23 @@ test.each([null, 5, '', '14/10/2026 17:00', 'Oct 14 2026', '2026-13-01T00:00:00Z
   },
 );
 
+test.each([
+  '2026-13-01T00:00:00Z',
+  '2026-02-30T00:00:00Z',
+  '2026-10-14T25:00:00Z',
+  '2026-10-14T24:30Z',
+  '2026-10-14T17:60:00Z',
+])('%s is refused even by an engine that would roll it over', text => {
+  const parse = jest.spyOn(Date, 'parse').mockReturnValue(0);
+  const timeMs = parseInstant(text);
+  parse.mockRestore();
+  expect(timeMs).toBeNaN();
+});
+
+test('parseInstant undoes toISOString', () => {
+  fc.assert(fc.property(anyTime, timeMs => parseInstant(new Date(timeMs).toISOString()) === timeMs));
+});
+
 test('isoInstant equals toISOString to the second', () => {
   fc.assert(
     fc.property(anyTime, fc.nat(DAY_MS), (timeMs, laterMs) => {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { sharePct, SOURCES } from '../../utils/mix';
+import { sharesPct, SOURCES } from '../../utils/mix';
 import { formatQuantity, PERCENT } from '../../utils/units';
 import { Row, Swatch } from '../layout';
 import { Text } from '../Text';
@@ -14,13 +14,13 @@ const RADIUS_PX = CENTRE_PX - RING_PX / 2;
 const PX_PER_PERCENT = (2 * Math.PI * RADIUS_PX) / 100;
 
 export const describeMix = mix =>
-  SOURCES.map(({ id, name }) => `${name} ${formatQuantity(sharePct(mix, id), PERCENT)}`).join(', ');
+  SOURCES.map(({ id, name }) => `${name} ${formatQuantity(sharesPct(mix)[id], PERCENT)}`).join(', ');
 
 /** The mix as a ring, clockwise from the top, beside each source's share. */
 export const Donut = memo(function Donut({ mix, muted = false }) {
   const colors = useColors();
   const legendPx = 120 * useTextScale();
-  const shares = SOURCES.map(({ id }) => sharePct(mix, id));
+  const shares = SOURCES.map(({ id }) => sharesPct(mix)[id]);
   const startPct = i => shares.slice(0, i).reduce((sum, share) => sum + share, 0);
   return (
     <Row style={styles.donut}>

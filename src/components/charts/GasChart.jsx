@@ -1,14 +1,31 @@
+import Svg, { Line } from 'react-native-svg';
 import { roundAxis } from '../../utils/chart/valueAxis';
 import { DAY_MS } from '../../utils/time';
 import { formatQuantity, GIGAWATT_HOURS } from '../../utils/units';
 import { Legend } from '../Legend';
 import { useColors } from '../theme';
 import { ChartView, Plot, useChartWidth, usePlot } from './Plot';
-import { Trace } from './Trace';
+import { DASH_PX, Trace } from './Trace';
 
 function extent(stocks) {
   const known = stocks.filter(stock => stock !== null).sort((a, b) => a - b);
   return known.length > 0 ? [known[0], known[known.length - 1]] : null;
+}
+
+function Sample({ color, widthPx, dashed }) {
+  return (
+    <Svg width={24} height={6}>
+      <Line
+        x1={0}
+        x2={24}
+        y1={3}
+        y2={3}
+        stroke={color}
+        strokeWidth={widthPx}
+        strokeDasharray={dashed ? DASH_PX : undefined}
+      />
+    </Svg>
+  );
 }
 
 /** `thisYear` and `lastYear` hold a stock or null for each day of the range. */
@@ -24,7 +41,7 @@ export function GasChart({ range, thisYear, lastYear }) {
     padPx: 12,
   });
   const lines = [
-    { name: 'Last year', stocks: lastYear, color: colors.muted, widthPx: 1 },
+    { name: 'Last year', stocks: lastYear, color: colors.muted, widthPx: 1.5, dashed: true },
     { name: 'This year', stocks: thisYear, color: colors.pen, widthPx: 2.5 },
   ];
   const spoken = lines.map(({ name, stocks }) => {
@@ -38,7 +55,7 @@ export function GasChart({ range, thisYear, lastYear }) {
         onLayout={onLayout}
       >
         <Plot plot={plot}>
-          {lines.map(({ name, stocks, color, widthPx: penPx }) => (
+          {lines.map(({ name, stocks, color, widthPx: penPx, dashed }) => (
             <Trace
               key={name}
               columns={{
@@ -52,11 +69,12 @@ export function GasChart({ range, thisYear, lastYear }) {
               y={plot.y}
               color={color}
               widthPx={penPx}
+              dashed={dashed}
             />
           ))}
         </Plot>
       </ChartView>
-      <Legend entries={lines} />
+      <Legend entries={lines.map(line => ({ name: line.name, mark: <Sample {...line} /> }))} />
     </>
   );
 }

@@ -13,7 +13,7 @@ const SOURCE_IDS = SOURCES.map(source => source.id);
 const BAND_PX = 8;
 
 /** Half-hourly `rows` stacked by source, under a band where wind and solar exceed gas. */
-export const MixChart = memo(function MixChart({ rows, range }) {
+export const MixChart = memo(function MixChart({ rows, range, unloaded }) {
   const colors = useColors();
   const [widthPx, onLayout] = useChartWidth();
   const peakMW = rows.reduce((peak, row) => Math.max(peak, totalMW(row.values)), 0);
@@ -29,7 +29,7 @@ export const MixChart = memo(function MixChart({ rows, range }) {
   return (
     <>
       <ChartView summary={summary} onLayout={onLayout}>
-        <Plot plot={plot}>
+        <Plot plot={plot} unloaded={unloaded}>
           {stackedAreas(rows, SOURCE_IDS, HALF_HOUR_MS, plot.x, plot.y).map(({ key, path }) => (
             <Path key={key} d={path} fill={colors.sources[key]} />
           ))}

@@ -6,6 +6,7 @@ import { timeTicks } from '../../utils/chart/timeTicks';
 import { placeValueTicks } from '../../utils/chart/valueAxis';
 import { Text, useTypeStyle } from '../Text';
 import { SPACE, useColors } from '../theme';
+import { Hatching } from './Hatching';
 
 const TIME_LABEL_CHARACTERS = 6;
 /** Keeps a dip that has only just happened off the frame. */
@@ -70,14 +71,15 @@ export function AxisLabel({ leftPx, topPx, widthPx, align = 'center', tone = 'mu
   );
 }
 
-/** Graph paper with its labels. `backdrop` is drawn under the grid and `children` over it, in the same SVG. */
-export function Plot({ plot, backdrop, children }) {
+/** Graph paper with its labels. `backdrop` is drawn under the grid and `children` over it; `unloaded` spans are hatched. */
+export function Plot({ plot, backdrop, unloaded = [], children }) {
   const colors = useColors();
   const { widthPx, left, right, bottom, x, y, linePx, timeLabelPx } = plot;
   return (
     <View style={{ height: bottom + linePx + SPACE.xs }}>
       <Svg width={widthPx} height={bottom + 1} style={styles.svg}>
         {backdrop}
+        {unloaded.length > 0 && <Hatching plot={plot} spans={unloaded} />}
         {plot.timeTicks.map(({ timeMs }) => (
           <Line
             key={timeMs}

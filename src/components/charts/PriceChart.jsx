@@ -6,7 +6,7 @@ import { useColors } from '../theme';
 import { ChartView, Plot, useChartWidth, usePlot } from './Plot';
 
 /** A bar for each half hour of the UK day, up or down from zero. */
-export function PriceChart({ points, range, summary }) {
+export function PriceChart({ points, range, summary, unloaded }) {
   const colors = useColors();
   const [widthPx, onLayout] = useChartWidth();
   const axis = roundAxis(Math.min(0, summary.min.value), Math.max(0, summary.max.value), POUNDS_PER_MWH);
@@ -17,7 +17,7 @@ export function PriceChart({ points, range, summary }) {
       summary={`Today’s prices for ${points.length} half hours. The low, high and average follow.`}
       onLayout={onLayout}
     >
-      <Plot plot={plot}>
+      <Plot plot={plot} unloaded={unloaded}>
         {points.map(({ timeMs, value }) => (
           <Rect
             key={timeMs}

@@ -22,6 +22,7 @@ export const RangeChart = memo(function RangeChart({
   series,
   range,
   summary,
+  unloaded,
   todayMs,
   emptyText,
   testID,
@@ -48,7 +49,7 @@ export const RangeChart = memo(function RangeChart({
         caption={`${unit.symbol}, UK time`}
         readColumn={index => describeColumn(measure, series, range, columns, index, todayMs)}
       >
-        <Plot plot={plot} backdrop={Backdrop && <Backdrop plot={plot} />}>
+        <Plot plot={plot} unloaded={unloaded} backdrop={Backdrop && <Backdrop plot={plot} />}>
           <Marks plot={plot} columns={columns} />
         </Plot>
         {summary ? (

@@ -2,8 +2,10 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { linePath, PATH_UNITS_PER_PX } from '../../utils/chart/linePath';
 
+export const DASH_PX = [3, 4];
+
 /** Strokes a path that is in path units (utils/chart/linePath.js). */
-export function Pen({ path, color, widthPx, testID }) {
+export function Pen({ path, color, widthPx, dashed = false, testID }) {
   if (!path) return null;
   return (
     <G transform={`scale(${1 / PATH_UNITS_PER_PX})`}>
@@ -13,6 +15,7 @@ export function Pen({ path, color, widthPx, testID }) {
         fill="none"
         stroke={color}
         strokeWidth={widthPx * PATH_UNITS_PER_PX}
+        strokeDasharray={dashed ? DASH_PX.map(px => px * PATH_UNITS_PER_PX) : undefined}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
@@ -20,11 +23,11 @@ export function Pen({ path, color, widthPx, testID }) {
   );
 }
 
-export const Trace = memo(function Trace({ columns, x, y, color, widthPx }) {
+export const Trace = memo(function Trace({ columns, x, y, color, widthPx, dashed }) {
   const { line, dots } = linePath(columns, x, y);
   return (
     <>
-      <Pen testID="trace-line" path={line} color={color} widthPx={widthPx} />
+      <Pen testID="trace-line" path={line} dashed={dashed} color={color} widthPx={widthPx} />
       <Pen testID="trace-dots" path={dots} color={color} widthPx={widthPx + 2.5} />
     </>
   );

@@ -1,19 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Panel, Row } from '../../components/layout';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { SPACE } from '../../components/theme';
-import { useNow, useSettings, useToday } from '../../stores/hooks';
-import { useCurrentConditions } from '../../stores/moment';
-import { changeBetween, METRICS, readMetric } from '../../utils/conditions';
-import { formatDateTime } from '../../utils/formatTime';
-import { SECOND_MS } from '../../utils/time';
-import { MetricValue } from './MetricValue';
+import { SPACE, themedStyles } from '../../components/theme';
+import { changeBetween, savedValue, wholeValue } from '../../stores/conditions';
+import { FEEDS } from '../../stores/feeds';
+import { useFeed, useOffline, useServices, useSettings } from '../../stores/hooks';
+import { useEarlierRow } from '../../stores/moment';
+import { MetricValue, SavedValue } from './MetricValue';
+import { whyNothing } from './useHeadline';
 
 const ARROWS = { '-1': 'arrow-down', 0: 'equal', 1: 'arrow-up' };
 const TONES = { better: 'normal', worse: 'abnormal' };
 
 function Change({ sign, text, verdict, testID }) {
+  const styles = useStyles();
   const tone = TONES[verdict] ?? 'ink';
   return (
     <Row testID={testID} style={styles.change}>
@@ -25,55 +28,92 @@ function Change({ sign, text, verdict, testID }) {
   );
 }
 
-function CurrentValue(props) {
-  const nowMs = useNow(SECOND_MS);
-  return <MetricValue {...props} atMs={nowMs} todayMs={nowMs} />;
-}
-
-/** `then` is the conditions at `thenMs`, set beside the current ones. */
-export function Comparison({ then, thenName, thenMs }) {
-  const current = useCurrentConditions();
-  const demandUnit = useSettings(state => state.demandUnit);
-  const todayMs = useToday();
+export function ColumnHeads({ thenName }) {
+  const styles = useStyles();
   return (
-    <>
-      <View style={[styles.columns, styles.heads]}>
-        <View style={styles.column}>
-          <Text variant="strong">{thenName}</Text>
-          <Text variant="axis" tone="muted">
-            {formatDateTime(thenMs)}
-          </Text>
-        </View>
-        <Text variant="strong" style={styles.column}>
-          Now
+    <View testID="column-heads" style={[styles.columns, styles.heads]}>
+      {[thenName, 'Now'].map(name => (
+        <Text key={name} variant="total" style={styles.column}>
+          {name}
         </Text>
-      </View>
-      {METRICS.map(metric => {
-        const [before, after] = [then, current].map(conditions => readMetric(conditions, metric, demandUnit));
-        const change = changeBetween(metric, before, after);
-        return (
-          <Panel key={metric.field} testID={`compare-${metric.feedId}`} accessible>
-            <Row spread>
-              <Text variant="label" tone="muted">
-                {metric.name}
-              </Text>
-              {change && <Change {...change} testID={`delta-${metric.feedId}`} />}
-            </Row>
-            <View style={styles.columns}>
-              <MetricValue metric={metric} value={before} atMs={thenMs} todayMs={todayMs} />
-              <CurrentValue metric={metric} value={after} />
-            </View>
-          </Panel>
-        );
-      })}
-    </>
+      ))}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+/** The value `then`, which `children` show, beside the current one. `thenError` is why it could not be fetched. */
+function ComparisonRow({ feedId, then, thenError, children }) {
+  const styles = useStyles();
+  const { manual } = useServices();
+  const demandUnit = useSettings(state => state.demandUnit);
+  const state = useFeed(feedId);
+  const { latest, stale, error } = state;
+  const feed = FEEDS[feedId];
+  const now = wholeValue(feed, latest);
+  const change = changeBetween(feed, then, now, { demandUnit, stale });
+  return (
+    <Panel testID={`compare-${feedId}`}>
+      <View accessible style={styles.figures}>
+        <Row spread>
+          <Text variant="label" tone="muted">
+            {feed.metric.name}
+          </Text>
+          {change && <Change {...change} testID={`delta-${feedId}`} />}
+        </Row>
+        <View style={styles.columns}>
+          {children}
+          <MetricValue
+            feedId={feedId}
+            value={now}
+            stale={stale}
+            reason={latest ? feed.shortfall(latest.values) : whyNothing(state)}
+          />
+        </View>
+      </View>
+      {(error || thenError) && (
+        <Notice
+          icon="alert-circle-outline"
+          message={error ? 'Unavailable' : 'The earlier reading is not loaded.'}
+          detail={error ?? thenError}
+          onRetry={() => manual.retry(feedId)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+export function SavedComparison({ feedId, snapshot }) {
+  return (
+    <ComparisonRow feedId={feedId} then={savedValue(FEEDS[feedId], snapshot)}>
+      <SavedValue feedId={feedId} snapshot={snapshot} reason="Not in this snapshot" />
+    </ComparisonRow>
+  );
+}
+
+export function EarlierComparison({ feedId, agoMs }) {
+  const offline = useOffline();
+  const { row, load, isLoaded } = useEarlierRow(feedId, agoMs, useIsFocused());
+  const then = wholeValue(FEEDS[feedId], row);
+
+  function reason() {
+    if (row) return FEEDS[feedId].shortfall(row.values);
+    if (load.loading) return load.waiting ?? 'Loading…';
+    if (isLoaded) return 'No reading at that time';
+    return offline ? 'Not loaded: you are offline' : 'Not loaded';
+  }
+
+  return (
+    <ComparisonRow feedId={feedId} then={then} thenError={!then && !offline && load.error}>
+      <MetricValue feedId={feedId} value={then} reason={reason()} />
+    </ComparisonRow>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  figures: { gap: SPACE.xs },
   columns: { flexDirection: 'row', gap: SPACE.s },
-  heads: { paddingHorizontal: SPACE.m + 1 },
+  heads: { paddingHorizontal: SPACE.m + 1, paddingVertical: SPACE.xs, backgroundColor: colors.paper },
   column: { flex: 1 },
   change: { columnGap: SPACE.xs, flexWrap: 'nowrap' },
   shrink: { flexShrink: 1 },
-});
+}));

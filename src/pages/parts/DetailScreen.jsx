@@ -1,33 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { memo, useCallback, useMemo } from 'react';
 import { IconButton } from '../../components/Button';
 import { Panel } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useServices } from '../../stores/hooks';
+import { useClock, useServices } from '../../stores/hooks';
 import { TILES } from '../tiles';
-import { CacheBanner } from './CacheBanner';
+import { DataStatus, StorageProblem } from './DataStatus';
 import { useHeadline } from './useHeadline';
 
 const Newest = memo(function Newest({ feedId, children }) {
-  const { refresh } = useServices();
+  const { manual, schedule } = useServices();
   const { view, latest, error, offline } = useHeadline(feedId);
+  const foreground = useClock(state => state.foreground);
+  useFocusEffect(
+    useCallback(() => {
+      if (foreground) schedule.catchUp(feedId);
+    }, [schedule, feedId, foreground]),
+  );
+  const retry = () => manual.retry(feedId);
   return (
     <>
-      {error && (
-        <Notice
-          icon="alert-circle-outline"
-          message="Unavailable"
-          detail={error}
-          onRetry={() => refresh.one(feedId)}
-        />
-      )}
+      <StorageProblem />
+      {error && <Notice icon="alert-circle-outline" message="Unavailable" detail={error} onRetry={retry} />}
       {offline && !latest && (
-        <Notice
-          icon="cloud-off-outline"
-          message="You are offline. Connect to load this."
-          onRetry={refresh.everything}
-        />
+        <Notice icon="cloud-off-outline" message="You are offline. Connect to load this." onRetry={retry} />
       )}
       <Panel testID="newest">
         {view}
@@ -38,18 +35,22 @@ const Newest = memo(function Newest({ feedId, children }) {
 });
 
 /** What every detail shares: the newest value with `aside` under it, the feed's state, and refreshing. */
-export function DetailScreen({ feedId, aside, refetchHistory, children }) {
+export function DetailScreen({ feedId, aside, children }) {
   const navigation = useNavigation();
-  const { refresh, refreshManually } = useServices();
-  const onRefresh = () => refreshManually(() => Promise.all([refresh.one(feedId), refetchHistory?.()]));
+  const { manual } = useServices();
+  // Fixed, so that React skips the header each time history lands.
+  const frame = useMemo(() => {
+    const onRefresh = () => manual.refresh(feedId);
+    return {
+      title: TILES[feedId].title,
+      onBack: () => navigation.goBack(),
+      onRefresh,
+      action: <IconButton label="Refresh" icon="refresh" onPress={onRefresh} />,
+      status: <DataStatus feedIds={[feedId]} />,
+    };
+  }, [feedId, manual, navigation]);
   return (
-    <Screen
-      title={TILES[feedId].title}
-      onBack={() => navigation.goBack()}
-      onRefresh={onRefresh}
-      action={<IconButton label="Refresh" icon="refresh" onPress={onRefresh} />}
-    >
-      <CacheBanner feedIds={[feedId]} />
+    <Screen {...frame}>
       <Newest feedId={feedId}>{aside}</Newest>
       {children}
     </Screen>

@@ -14,7 +14,7 @@ import { useHeadline } from './useHeadline';
 /** `more` carries on the tile's sentence for whatever `children` draw. */
 function HeadlineTile({ feedId, headline, more, children }) {
   const navigation = useNavigation();
-  const { refresh } = useServices();
+  const { manual } = useServices();
   return (
     <Tile
       testID={`tile-${feedId}`}
@@ -24,7 +24,7 @@ function HeadlineTile({ feedId, headline, more, children }) {
       loading={headline.loading}
       error={headline.error}
       onOpen={() => navigation.navigate(feedId)}
-      onRetry={() => refresh.one(feedId)}
+      onRetry={() => manual.retry(feedId)}
     >
       {headline.view}
       {children}

@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { RangeChart } from '../../components/charts/RangeChart';
 import { Choice } from '../../components/Choice';
 import { Panel } from '../../components/layout';
-import { LoadProgress } from '../../components/LoadProgress';
 import { Statistics } from '../../components/Statistics';
 import { useToday } from '../../stores/hooks';
-import { useRangeHistory, useSeries } from '../../stores/rangeHooks';
-import { RANGES } from '../../utils/ranges';
-import { summarise } from '../../utils/statistics';
+import { useReadings, useRollingLoad, useRollingRange } from '../../stores/rangeHooks';
+import { rangeById, RANGES } from '../../utils/ranges';
+import { Coverage, whyEmpty } from './Coverage';
 
 const OPTIONS = RANGES.map(({ id, label, name }) => ({
   value: id,
@@ -21,16 +20,10 @@ const STATISTIC_NAMES = ['Minimum', 'Maximum', 'Mean'];
 /** The chosen period, its history as it loads, and one column's series and statistics over it. */
 export function useRangeView(feedId, column) {
   const [periodId, setPeriodId] = useState(RANGES[0].id);
-  const period = RANGES.find(({ id }) => id === periodId);
-  const history = useRangeHistory(feedId, period.lengthMs, useIsFocused());
-  const series = useSeries(feedId, column, history.range);
-  const summary = useMemo(() => summarise(series, history.range), [series, history.range]);
-  return { ...history, period, setPeriodId, series, summary };
-}
-
-export function whyNoReadings({ loading, missingMs }) {
-  if (loading) return 'Loading…';
-  return missingMs > 0 ? 'Not loaded yet' : 'No readings in this period';
+  const period = rangeById(periodId);
+  const load = useRollingLoad(feedId, period.lengthMs, useIsFocused());
+  const range = useRollingRange(feedId, period.lengthMs);
+  return { ...useReadings(feedId, column, range), load, period, setPeriodId };
 }
 
 /** The range selector, chart and statistics for a `useRangeView`. `children` go under the chart. */
@@ -47,11 +40,12 @@ export function RangePanel({ view, measure, title, chartTestID, children }) {
         series={series}
         range={range}
         summary={summary}
+        unloaded={view.unloaded}
         todayMs={todayMs}
-        emptyText={summary ? null : whyNoReadings(view)}
+        emptyText={summary ? null : whyEmpty(view)}
       />
       {children}
-      <LoadProgress {...view} />
+      <Coverage {...view} name={period.name} />
       <Statistics
         summary={summary}
         unit={measure.unit}

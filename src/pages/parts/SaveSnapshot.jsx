@@ -3,20 +3,37 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
+import { savedValue } from '../../stores/conditions';
+import { FEED_IDS, FEEDS } from '../../stores/feeds';
 import { useServices } from '../../stores/hooks';
 import { MAX_SNAPSHOTS } from '../../stores/snapshots';
 import { storageFailure } from '../../stores/toast';
+import { isStale } from '../../utils/freshness';
+import { parseInstant } from '../../utils/isoTime';
 
-export function SaveSnapshot({ hasData, style }) {
+function describeSaved(snapshot) {
+  const values = FEED_IDS.map(id => [FEEDS[id], savedValue(FEEDS[id], snapshot)]);
+  const savedMs = parseInstant(snapshot.createdAt);
+  const flaws = Object.entries({
+    missing: values.filter(([, value]) => !value).length,
+    stale: values.filter(([feed, value]) => value && isStale(feed, value.timeMs, savedMs)).length,
+  })
+    .filter(([, count]) => count > 0)
+    .map(([flaw, count]) => `${count} ${count === 1 ? 'value' : 'values'} ${flaw}`);
+  return flaws.length > 0 ? `Snapshot saved, with ${flaws.join(' and ')}` : 'Snapshot saved';
+}
+
+export function SaveSnapshot({ style }) {
   const navigation = useNavigation();
-  const { snapshots, toast } = useServices();
+  const { refresh, snapshots, toast } = useServices();
   const [full, setFull] = useState(false);
 
   async function save() {
     try {
-      if (!hasData) toast.show('There are no readings to save yet.');
-      else if (await snapshots.save()) toast.show('Snapshot saved');
-      else setFull(true);
+      if (refresh.isLoading()) toast.show('Saving when the refresh ends…');
+      const { snapshot, refused } = await snapshots.save();
+      if (refused === 'full') setFull(true);
+      else toast.show(refused ? 'There are no readings to save yet.' : describeSaved(snapshot));
     } catch {
       toast.show(storageFailure('Snapshot not saved'));
     }

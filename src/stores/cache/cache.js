@@ -1,158 +1,145 @@
 import { createStore } from 'zustand/vanilla';
+import { NEVER_ABORTED, throwIfAborted } from '../../utils/cancel';
+import { createSerialQueue } from '../../utils/serialQueue';
 import { DAY_MS, floorTo } from '../../utils/time';
-import { byFeed, FEED_IDS, FEEDS } from '../feeds';
-import { createFill } from './fill';
+import { byFeed, CACHED_IDS, FEEDS } from '../feeds';
+import { blankChunk, chunkStartsIn, withRows } from './chunks';
 import {
+  BLANK_STATUS,
   CACHE_PREFIX,
-  decode,
-  decodePage,
+  chunkKey,
+  decodeChunk,
   decodeStatus,
-  noteKey,
-  pageKey,
-  pageStartMs,
+  parseKey,
   statusKey,
 } from './format';
-import { blankPage, pageStartsIn } from './pages';
-import { BLANK_STATUS } from './status';
+import { dueSpan, withAnswer } from './needs';
 import { createWriter } from './writer';
 
 /** Keeps each spell of parsing short enough not to hold up a touch. */
-const PAGES_PER_READ = 8;
+const CHUNKS_PER_READ = 8;
 
 const blankState = () => ({
   status: byFeed(() => BLANK_STATUS),
-  pages: byFeed(() => ({})),
+  chunks: byFeed(() => ({})),
   storageProblem: null,
 });
 
 /** Everything fetched. Screens observe `store`, which changes before storage does, so a failed write hides nothing. */
-export function createCache({ storage, gridFeed, now }) {
+export function createCache({ storage, now }) {
   const store = createStore(blankState);
   const setProblem = storageProblem => store.setState({ storageProblem });
   const writer = createWriter(storage, saved => {
     if (!saved || store.getState().storageProblem === 'write') setProblem(saved ? null : 'write');
   });
-  const pageReads = new Map();
-  let notes = new Map();
+  const readQueues = byFeed(() => createSerialQueue());
+  /** After a clear, memory holds all there is, whatever storage has yet to drop. */
   let cleared = false;
   let prunedDayMs = null;
 
   const statusOf = feedId => store.getState().status[feedId];
-  const pagesOf = feedId => store.getState().pages[feedId];
+  const chunksOf = feedId => store.getState().chunks[feedId];
 
-  /** Null if the read fails. After a clear, memory holds all there is, whatever storage has yet to drop. */
-  async function read(keys) {
-    try {
-      const texts = await storage.getMany(keys);
-      if (store.getState().storageProblem === 'read') setProblem(null);
-      return cleared ? {} : texts;
-    } catch {
-      setProblem('read');
-      return null;
-    }
+  /** Null if the read fails. */
+  async function readTexts(keys) {
+    const texts = await storage.getMany(keys).catch(() => null);
+    if (!texts || store.getState().storageProblem === 'read') setProblem(texts ? null : 'read');
+    return texts;
   }
 
-  function update(feedId, statusFields, newPages = []) {
-    const { status, pages } = store.getState();
-    const added = Object.fromEntries(newPages.map(page => [page.startMs, page]));
+  function update(feedId, statusFields, newChunks) {
+    const { status, chunks } = store.getState();
+    const added = Object.fromEntries(newChunks.map(chunk => [chunk.startMs, chunk]));
     store.setState({
       status: statusFields ? { ...status, [feedId]: { ...status[feedId], ...statusFields } } : status,
-      pages: newPages.length > 0 ? { ...pages, [feedId]: { ...pages[feedId], ...added } } : pages,
+      chunks: newChunks.length > 0 ? { ...chunks, [feedId]: { ...chunks[feedId], ...added } } : chunks,
     });
   }
 
-  function save(feedId, statusFields, newPages = []) {
-    update(feedId, statusFields, newPages);
+  function save(feedId, statusFields, newChunks = []) {
+    update(feedId, statusFields, newChunks);
     writer.write([
-      ...newPages.map(page => [pageKey(feedId, page.startMs), page]),
-      [statusKey(feedId), statusOf(feedId)],
+      ...newChunks.map(chunk => [chunkKey(feedId, chunk.startMs), chunk]),
+      ...(statusFields ? [[statusKey(feedId), statusOf(feedId)]] : []),
     ]);
   }
 
-  async function readPages(feed, starts) {
-    const pages = [];
-    for (let i = 0; i < starts.length; i += PAGES_PER_READ) {
-      const batch = starts.slice(i, i + PAGES_PER_READ);
-      const texts = await read(batch.map(startMs => pageKey(feed.id, startMs)));
+  async function readChunks(feed, range) {
+    const isUnknown = startMs => !chunksOf(feed.id)[startMs];
+    const starts = chunkStartsIn(feed, range).filter(isUnknown);
+    const found = [];
+    for (let i = 0; i < starts.length; i += CHUNKS_PER_READ) {
+      const batch = starts.slice(i, i + CHUNKS_PER_READ);
+      const texts = await readTexts(batch.map(startMs => chunkKey(feed.id, startMs)));
       if (!texts) break;
-      for (const startMs of batch) {
-        pages.push(decodePage(feed, startMs, texts[pageKey(feed.id, startMs)]) ?? blankPage(feed, startMs));
-      }
+      for (const startMs of batch)
+        found.push(
+          decodeChunk(feed, startMs, texts[chunkKey(feed.id, startMs)]) ?? blankChunk(feed, startMs),
+        );
     }
-    for (const startMs of starts) pageReads.delete(pageKey(feed.id, startMs));
-    const unknown = pages.filter(page => !pagesOf(feed.id)[page.startMs]);
-    update(feed.id, null, cleared ? unknown.map(page => blankPage(feed, page.startMs)) : unknown);
+    const unknown = found.filter(chunk => isUnknown(chunk.startMs));
+    if (unknown.length > 0 && !cleared) update(feed.id, null, unknown);
   }
 
-  /** Brings the range's pages into memory, each parsed once. Never rejects. */
-  function load(feedId, range) {
-    const feed = FEEDS[feedId];
-    const absent = pageStartsIn(feed, range).filter(startMs => !pagesOf(feedId)[startMs]);
-    const unread = absent.filter(startMs => !pageReads.has(pageKey(feedId, startMs)));
-    if (unread.length > 0) {
-      const reading = Promise.resolve().then(() => readPages(feed, unread));
-      for (const startMs of unread) pageReads.set(pageKey(feedId, startMs), reading);
-    }
-    return Promise.all(absent.map(startMs => pageReads.get(pageKey(feedId, startMs))));
-  }
+  /** Brings the range's chunks into memory, each parsed once. Never rejects. */
+  const read = (feedId, range) => readQueues[feedId](() => readChunks(FEEDS[feedId], range));
 
   function prune() {
     const nowMs = now();
     if (prunedDayMs === floorTo(nowMs, DAY_MS)) return;
     prunedDayMs = floorTo(nowMs, DAY_MS);
-    const isExpired = (id, startMs) => startMs + FEEDS[id].pageMs <= nowMs - FEEDS[id].keepMs;
-    const pages = byFeed(id =>
-      Object.fromEntries(Object.entries(pagesOf(id)).filter(([, page]) => !isExpired(id, page.startMs))),
+    const isObsolete = ({ feedId, startMs }) =>
+      !CACHED_IDS.includes(feedId) || startMs + FEEDS[feedId].chunkMs <= nowMs - FEEDS[feedId].keepMs;
+    const chunks = byFeed(feedId =>
+      Object.fromEntries(
+        Object.entries(chunksOf(feedId)).filter(([, { startMs }]) => !isObsolete({ feedId, startMs })),
+      ),
     );
-    store.setState({ pages });
-    for (const id of FEED_IDS)
+    store.setState({ chunks });
+    for (const id of CACHED_IDS)
       if (statusOf(id).latest?.timeMs < nowMs - FEEDS[id].keepMs) save(id, BLANK_STATUS);
     writer
-      .remove(key => FEED_IDS.some(id => isExpired(id, pageStartMs(id, key))))
+      .remove(key => key.startsWith(CACHE_PREFIX) && isObsolete(parseKey(key)))
       .catch(() => {
         prunedDayMs = null;
       });
   }
 
-  const { fill, disown } = createFill({ gridFeed, now, load, statusOf, pagesOf, save, prune });
-
   return {
     store,
     statusOf,
-    pagesOf,
-    load,
-    fill,
-    fail: (feedId, lastError) => save(feedId, { lastError }),
+    chunksOf,
+    read,
+    setStatus: (feedId, fields) => save(feedId, fields),
 
-    async open() {
-      const texts = (await read(FEED_IDS.map(statusKey))) ?? {};
-      store.setState({ status: byFeed(id => decodeStatus(FEEDS[id], texts[statusKey(id)]) ?? BLANK_STATUS) });
+    /** Upserts the `rows` that answered for `range`, with any `status` fields in the same write. */
+    async put(feedId, { rows, range, askedAtMs, status }, signal = NEVER_ABORTED) {
+      const feed = FEEDS[feedId];
+      const answered = dueSpan(feed, range, askedAtMs);
+      const touched = {
+        fromMs: Math.min(range.fromMs, rows[0]?.timeMs ?? Infinity),
+        toMs: Math.max(answered[1] - 1, rows[rows.length - 1]?.timeMs ?? 0),
+      };
+      await read(feedId, touched);
+      throwIfAborted(signal);
+      const chunks = chunksOf(feedId);
+      const changed = chunkStartsIn(feed, touched)
+        .map(startMs => withRows(feed, chunks[startMs] ?? blankChunk(feed, startMs), rows))
+        .map(chunk => withAnswer(feed, chunk, answered, askedAtMs))
+        .filter(chunk => chunk !== chunks[chunk.startMs]);
+      save(feedId, status, changed);
       prune();
     },
 
-    /** Something that the feed keeps with the cache. A note opened before a clear saves nothing after it. */
-    async openNote(name) {
-      const opened = notes;
-      const key = noteKey(name);
-      if (!opened.has(key))
-        opened.set(
-          key,
-          read([key]).then(texts => decode(texts?.[key])),
-        );
-      return {
-        value: await opened.get(key),
-        save(value) {
-          opened.set(key, value);
-          if (opened === notes) writer.write([[key, value]]);
-        },
-      };
+    async open() {
+      const texts = (await readTexts(CACHED_IDS.map(statusKey))) ?? {};
+      store.setState({ status: byFeed(id => decodeStatus(FEEDS[id], texts[statusKey(id)]) ?? BLANK_STATUS) });
+      prune();
     },
 
     /** Rejects if storage keeps what it has. */
     clear() {
       cleared = true;
-      notes = new Map();
-      disown();
       store.setState(blankState());
       return writer.remove(key => key.startsWith(CACHE_PREFIX));
     },

@@ -3,7 +3,7 @@ import { encode } from './format';
 
 /**
  * Changes the cache's storage one step at a time. Values that fail to save go out with the next write, in the
- * same atomic batch, so that a stored status never runs ahead of its pages.
+ * same atomic batch, so that a stored status never runs ahead of its chunks.
  */
 export function createWriter(storage, onWritten) {
   const enqueue = createSerialQueue();

@@ -35,7 +35,7 @@ describe('against a naive loop over the readings', () => {
         ranges,
         fc.integer({ min: 20, max: 900 }),
         (patterns, stepMs, offsets, widthPx) => {
-          const pages = patterns.flatMap((pattern, day) =>
+          const chunks = patterns.flatMap((pattern, day) =>
             pattern
               ? {
                   startMs: START_MS + day * DAY_MS,
@@ -43,15 +43,15 @@ describe('against a naive loop over the readings', () => {
                 }
               : [],
           );
-          const all = pages.flatMap(page =>
-            page.values.map((value, i) => ({ value, timeMs: page.startMs + i * stepMs })),
+          const all = chunks.flatMap(chunk =>
+            chunk.values.map((value, i) => ({ value, timeMs: chunk.startMs + i * stepMs })),
           );
           for (const [offsetMs, lengthMs] of offsets) {
             const range = { fromMs: START_MS + offsetMs, toMs: START_MS + offsetMs + lengthMs };
             const readings = all.filter(
               ({ value, timeMs }) => value !== null && timeMs >= range.fromMs && timeMs <= range.toMs,
             );
-            check({ stepMs, pages, usual: NORMAL_MILLIHZ }, range, readings, widthPx);
+            check({ stepMs, chunks, usual: NORMAL_MILLIHZ }, range, readings, widthPx);
           }
         },
       ),

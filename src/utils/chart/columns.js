@@ -1,4 +1,4 @@
-import { mapPages } from '../series';
+import { mapChunks } from '../series';
 import { DAY_MS, floorTo, MINUTE_MS } from '../time';
 
 /**
@@ -43,7 +43,7 @@ export function foldColumns(series, range, columnMs) {
   const lows = new Array(count).fill(null);
   const highs = new Array(count).fill(null);
   const fold = (values, start, end) => foldSlots(values, start, end, slotsPerColumn);
-  for (const part of mapPages(series, range, slotsPerColumn, fold)) {
+  for (const part of mapChunks(series, range, slotsPerColumn, fold)) {
     const offset = Math.floor((part.startMs + part.start * stepMs - startMs) / columnMs);
     const { lows: partLows, highs: partHighs } = part.result;
     for (let i = 0; i < partLows.length; i++) {

@@ -6,6 +6,7 @@
     <!-- NetInfo asks for this to describe Wi-Fi networks. The app only reads whether it is connected. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
 
+    <!-- supportsRtl is off because Android would mirror a chart's labels and not its SVG trace. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -13,7 +14,7 @@
       android:allowBackup="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false">
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"

@@ -1,0 +1,27 @@
+import { useId } from 'react';
+import { Defs, Path, Pattern } from 'react-native-svg';
+import { clamp } from '../../utils/chart/scale';
+import { useColors } from '../theme';
+
+const PITCH_PX = 8;
+
+/** Marks time that is not loaded, which bare paper would pass off as a gap at the source. */
+export function Hatching({ plot: { x, left, right, bottom }, spans }) {
+  const colors = useColors();
+  const id = `hatch${useId().replace(/\W/g, '')}`;
+  const xOf = timeMs => clamp(x.at(timeMs), left, right).toFixed(1);
+  const area = spans
+    .map(([fromMs, toMs]) => `M${xOf(fromMs)} 0H${xOf(toMs)}V${bottom}H${xOf(fromMs)}Z`)
+    .join('');
+  return (
+    <>
+      <Defs>
+        <Pattern id={id} patternUnits="userSpaceOnUse" width={PITCH_PX} height={PITCH_PX}>
+          <Path d={`M0 ${PITCH_PX}L${PITCH_PX} 0`} stroke={colors.muted} strokeOpacity={0.45} />
+        </Pattern>
+      </Defs>
+      <Path d={area} fill={colors.panel} />
+      <Path testID="not-loaded" d={area} fill={`url(#${id})`} />
+    </>
+  );
+}

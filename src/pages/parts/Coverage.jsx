@@ -1,0 +1,56 @@
+import { LoadProgress } from '../../components/LoadProgress';
+import { Notice } from '../../components/Notice';
+import { FEEDS } from '../../stores/feeds';
+import { useFeedError, useOffline, useServices } from '../../stores/hooks';
+import { useRangeEnd } from '../../stores/rangeHooks';
+import { describeCoverage } from '../../utils/coverage';
+
+/** Time that is not loaded is never called empty. */
+export function whyEmpty({ load, unloaded }, nothingPublished = 'No readings in this period') {
+  if (load.loading) return 'Loading…';
+  return unloaded.length > 0 ? 'Not loaded yet' : nothingPublished;
+}
+
+/** Says what a range's figures cover, and why. Nothing when they cover it all. */
+export function Coverage({ feedId, range, name, noun, summary, unloaded, load }) {
+  const { manual } = useServices();
+  const offline = useOffline();
+  const feedError = useFeedError(feedId);
+  const count = summary?.count ?? 0;
+  const { loaded, loadedShare, gaps } = describeCoverage(
+    { range, name, noun, stepMs: FEEDS[feedId].stepMs },
+    { count, unloaded, nowMs: useRangeEnd(feedId) },
+  );
+  const retry = () => manual.retry(feedId);
+
+  function progress() {
+    if (load.loading) {
+      const message = load.waiting ?? (count > 0 ? `Loading: ${loaded}` : 'Loading…');
+      return loaded && <LoadProgress message={message} percent={Math.floor(100 * loadedShare)} />;
+    }
+    if (loaded) {
+      return (
+        <Notice
+          icon="progress-download"
+          message={
+            count > 0
+              ? `Partly loaded: ${loaded}. The figures cover only that part.`
+              : 'This range is not loaded.'
+          }
+          detail={offline ? 'You are offline.' : load.error}
+          onRetry={retry}
+        />
+      );
+    }
+    // The banner or the feed's own notice has said the rest.
+    const isNews = load.error && !offline && load.error !== feedError;
+    return isNews && <Notice message="Not refreshed" detail={load.error} onRetry={retry} />;
+  }
+
+  return (
+    <>
+      {progress()}
+      {gaps && <Notice message={gaps} />}
+    </>
+  );
+}
