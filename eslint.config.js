@@ -79,7 +79,7 @@ module.exports = [
   },
   ...importDirections,
   {
-    files: ['**/*.web.js', 'preview/entry.js', 'e2e/**', 'bench/screens.js'],
+    files: ['**/*.web.js', 'preview/entry.js', 'e2e/**', 'bench/{screens,steps}.js'],
     languageOptions: { globals: globals.browser },
   },
   {

@@ -10,9 +10,10 @@ export const NOW_MS = Date.parse('2026-10-14T17:00:30Z');
 const grid = createLifelikeGrid();
 
 /** The preview server and Chromium. Every provider is answered from the sample grid, so nothing leaves the machine. */
-export async function startBrowser() {
+export async function startBrowser(folder) {
   const server = await servePreview({
     port: 0,
+    folder,
     fetchGas: async (url, { body }) => Response.json(providerReply(url, body, grid, NOW_MS).json),
   });
   const origin = `http://127.0.0.1:${server.address().port}`;
@@ -61,6 +62,10 @@ export async function startBrowser() {
       byText: text => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
       back: () => page.getByLabel('Back').filter({ visible: true }).last().tap(),
       load: (path = '/') => page.goto(origin + path),
+      async loaded() {
+        await page.waitForFunction(() => !/Loading/.test(document.body.innerText));
+        await page.waitForTimeout(300);
+      },
       async install(path) {
         await phone.load(path);
         await phone.byText('I understand').tap();

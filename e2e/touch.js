@@ -1,12 +1,14 @@
 const STEPS = 16;
 
-/** Puts a real finger on an element, `across` its width from 0 to 1. */
-export async function touch({ page, devtools }, locator, across = 0.5) {
+/** Puts a real finger on an element, `across` its width from 0 to 1. With `thenByY` it lands already moving. */
+export async function touch({ page, devtools }, locator, across = 0.5, { thenByY = 0 } = {}) {
   await locator.scrollIntoViewIfNeeded();
   const box = await locator.boundingBox();
   const point = { x: box.x + box.width * across, y: box.y + box.height / 2 };
   const send = (type, touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await send('touchStart', [point]);
+  const landing = send('touchStart', [{ ...point }]);
+  point.y += thenByY;
+  await Promise.all([landing, thenByY && send('touchMove', [point])]);
   return {
     hold: ms => page.waitForTimeout(ms),
     lift: () => send('touchEnd', []),

@@ -33,8 +33,8 @@ async function passGasThrough(request, response, fetchGas) {
   }
 }
 
-/** Serves dist/preview on loopback. Resolves to the listening server. */
-export function servePreview({ port, fetchGas }) {
+/** Serves a built preview on loopback. Resolves to the listening server. */
+export function servePreview({ port, fetchGas, folder = 'dist/preview' }) {
   const server = createServer(async (request, response) => {
     const path = request.url.split('?')[0];
     try {
@@ -42,7 +42,7 @@ export function servePreview({ port, fetchGas }) {
         await passGasThrough(request, response, fetchGas);
       } else if (Object.hasOwn(FILES, path)) {
         const [name, type] = FILES[path];
-        const content = await readFile(`dist/preview/${name}`);
+        const content = await readFile(`${folder}/${name}`);
         response.writeHead(200, { 'Content-Type': type }).end(content);
       } else {
         response.writeHead(404).end();

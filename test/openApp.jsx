@@ -38,6 +38,15 @@ export const tap = testID => pressOn(screen.getByTestId(testID));
 export const openTile = feedId =>
   pressOn(within(screen.getByTestId(`tile-${feedId}`)).getAllByRole('button')[0]);
 
+/** Puts a finger on the last chart, `xPx` and `yPx` into its plot. */
+export async function touchChart(xPx, yPx = 0) {
+  const area = screen.getAllByTestId('chart-touch').at(-1);
+  const send = (name, byX = 0, byY = 0) =>
+    fireEvent(area, name, { nativeEvent: { locationX: xPx, locationY: yPx, pageX: byX, pageY: byY } });
+  await send('responderGrant');
+  return { move: (byX, byY) => send('responderMove', byX, byY), lift: () => send('responderRelease') };
+}
+
 export async function setAutoRefresh(label) {
   await tap('tab-settings');
   await press(label);

@@ -54,7 +54,7 @@ test('on the 30-minute setting, Frequency shows a dip since the last refresh', a
   await setAutoRefresh('30 min');
   await wait(25 * MINUTE_MS);
   await openTile('frequency');
-  expect(textOf('stat-min')).toContain('18:10:30 48.900');
+  expect(textOf('stat-min')).toContain('48.900 Hz 18:10:30');
   expect(textOf('band-abnormal')).toContain('15 s');
 });
 

@@ -14,6 +14,11 @@ const setAside = app =>
     .filter(([key]) => key.startsWith('set-aside/'))
     .map(([, text]) => text);
 
+function dayFigures(app) {
+  const { min, max, sum, count } = app.summary('frequency', 'milliHz', lastMs(DAY_MS));
+  return { min, max, sum, count };
+}
+
 async function usedApp() {
   const app = await openStores();
   await app.settings.change({ demandUnit: 'MW' });
@@ -34,7 +39,7 @@ const DAMAGE = [
 describe.each(DAMAGE)('a value that is %s', (kind, damage) => {
   test('in the cache is missing, and is fetched again', async () => {
     const app = await usedApp();
-    const expected = app.summary('frequency', 'milliHz', lastMs(DAY_MS));
+    const expected = dayFigures(app);
     const { settings, snapshots } = app.storage.contents();
     for (const [key, text] of app.storage.values)
       if (key.startsWith('cache/')) app.storage.values.set(key, damage(text));
@@ -47,7 +52,7 @@ describe.each(DAMAGE)('a value that is %s', (kind, damage) => {
     ]).toEqual([null, null]);
     const online = await offline.restart();
     await online.visit('frequency', DAY_MS);
-    expect(online.summary('frequency', 'milliHz', lastMs(DAY_MS))).toEqual(expected);
+    expect(dayFigures(online)).toEqual(expected);
     expect(online.cache.statusOf('generation').latest).toEqual(app.cache.statusOf('generation').latest);
     expect(online.storage.contents()).toMatchObject({ settings, snapshots });
   });
@@ -149,7 +154,7 @@ test('killed between any two writes, the app reopens with whole snapshots and co
   await pass(5 * MINUTE_MS);
   await app.snapshots.save();
   await app.settings.change({ demandUnit: 'MW' });
-  const expected = app.summary('frequency', 'milliHz', lastMs(DAY_MS));
+  const expected = dayFigures(app);
   await app.clearCache();
   app.setForeground(false);
 
@@ -157,7 +162,7 @@ test('killed between any two writes, the app reopens with whole snapshots and co
   for (const contents of moments) {
     const reopened = await openStores({ storage: createMemoryStorage(contents) });
     await reopened.visit('frequency', DAY_MS);
-    expect(reopened.summary('frequency', 'milliHz', lastMs(DAY_MS))).toEqual(expected);
+    expect(dayFigures(reopened)).toEqual(expected);
     expect(itemsOf(reopened).at(-1)).toEqual(first);
     expect([reopened.snapshots, reopened.settings].map(saved => saved.store.getState().problem)).toEqual([
       null,

@@ -24,10 +24,17 @@ export function Button({ label, icon, primary = false, busy = false, style, ...p
   );
 }
 
-export function IconButton({ label, icon, ...props }) {
+/** A `captioned` one shows its label under the icon. */
+export function IconButton({ label, icon, captioned = false, ...props }) {
+  const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={useStyles().icon} {...props}>
-      <Icon name={icon} size={24} tone="pen" />
+    <Touchable aria-label={label} style={[styles.icon, captioned && styles.captioned]} {...props}>
+      <Icon name={icon} size={captioned ? 22 : 24} tone="pen" />
+      {captioned && (
+        <Text variant="tab" tone="pen">
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -46,4 +53,5 @@ const useStyles = themedStyles(colors => ({
   primary: { backgroundColor: colors.pen },
   label: { flexShrink: 1, textAlign: 'center' },
   icon: { alignItems: 'center' },
+  captioned: { paddingHorizontal: SPACE.s },
 }));

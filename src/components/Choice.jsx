@@ -5,7 +5,7 @@ import { SPACE, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 /** One of a few `options`, each `{value, label, spoken?, testID?}`. */
-export const Choice = memo(function Choice({ label, options, value, onChange }) {
+export const Choice = memo(function Choice({ label, options, value, compact = false, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -22,7 +22,7 @@ export const Choice = memo(function Choice({ label, options, value, onChange }) 
             style={[styles.option, chosen && styles.chosen]}
             onPress={() => onChange(option.value)}
           >
-            <Text variant="strong" tone={chosen ? 'panel' : 'ink'}>
+            <Text variant={compact ? 'step' : 'strong'} tone={chosen ? 'panel' : 'ink'}>
               {option.label}
             </Text>
           </Touchable>
@@ -34,6 +34,6 @@ export const Choice = memo(function Choice({ label, options, value, onChange }) 
 
 const useStyles = themedStyles(colors => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, padding: 1, backgroundColor: colors.rule },
-  option: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACE.s, backgroundColor: colors.panel },
+  option: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACE.m, backgroundColor: colors.panel },
   chosen: { backgroundColor: colors.ink },
 }));

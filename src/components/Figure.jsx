@@ -2,16 +2,29 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { SPACE } from './theme';
 
+const UNIT_VARIANTS = { hero: 'cell', figure: 'cell' };
+
 /** A number with its unit and any `words` that finish the phrase, smaller, on the same baseline. */
-export function Figure({ figure, unit, words, variant = 'figure', muted = false }) {
+export function Figure({
+  figure,
+  unit,
+  words,
+  variant = 'figure',
+  muted = false,
+  tone = muted ? 'muted' : 'ink',
+}) {
+  const isPercent = unit === '%';
+  const after = [!isPercent && unit, words].filter(Boolean).join(' ');
   return (
     <View style={styles.figure}>
-      <Text variant={variant} tone={muted ? 'muted' : 'ink'}>
-        {figure}
+      <Text variant={variant} tone={tone}>
+        {isPercent ? `${figure}%` : figure}
       </Text>
-      <Text variant={variant === 'stat' ? 'caption' : 'body'} tone="muted">
-        {words ? `${unit} ${words}` : unit}
-      </Text>
+      {after !== '' && (
+        <Text variant={UNIT_VARIANTS[variant] ?? 'unit'} tone="muted">
+          {after}
+        </Text>
+      )}
     </View>
   );
 }

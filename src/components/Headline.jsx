@@ -1,25 +1,53 @@
-import { Chip, StaleChip } from './Chip';
+import { StyleSheet } from 'react-native';
+import { NO_VALUE } from '../utils/formatNumber';
+import { Badge, EstimatedBadge, StaleBadge, StatusBadge } from './Badge';
 import { Figure } from './Figure';
 import { Row } from './layout';
 import { Text } from './Text';
+import { useColors } from './theme';
 
-/** A feed's newest value with everything that qualifies it. `chip` says what the value means. */
-export function Headline({ shown, asOf, chip, estimated, stale, muted, variant }) {
+/**
+ * The parts of a headline: `{shown, meaning, note, estimated, stale, muted}`. `shown` is a Figure's props, or null.
+ * `meaning` is a `label` with a frequency `status` or a carbon `band`. `note` is its time, or why there is none.
+ */
+
+export const HeadlineFigure = ({ headline: { shown, muted }, variant }) => (
+  <Figure {...(shown ?? { figure: NO_VALUE })} variant={variant} muted={muted || !shown} />
+);
+
+export function Meaning({ headline: { meaning, muted } }) {
+  const colors = useColors();
+  if (!meaning) return null;
+  const { label, status, band } = meaning;
+  if (status) return <StatusBadge chip status={status} muted={muted} />;
+  return (
+    <Badge label={label} swatch={muted ? undefined : colors.carbon[band]} tone={muted ? 'muted' : 'ink'} />
+  );
+}
+
+export function Qualifiers({ headline: { note, estimated, stale }, style }) {
+  return (
+    <Row style={[styles.qualifiers, style]}>
+      <Text variant="note" tone="muted">
+        {note}
+      </Text>
+      {estimated && <EstimatedBadge />}
+      {stale && <StaleBadge />}
+    </Row>
+  );
+}
+
+/** A large figure beside what it means, over its time. */
+export function Headline({ headline, variant }) {
   return (
     <>
       <Row spread>
-        <Figure {...shown} variant={variant} muted={muted} />
-        <Row>
-          {stale && <StaleChip />}
-          {chip}
-        </Row>
+        <HeadlineFigure headline={headline} variant={variant} />
+        <Meaning headline={headline} />
       </Row>
-      <Row spread>
-        <Text variant="caption" tone="muted">
-          {asOf}
-        </Text>
-        {estimated && <Chip label="estimated" />}
-      </Row>
+      <Qualifiers headline={headline} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ qualifiers: { columnGap: 6, rowGap: 0 } });

@@ -27,7 +27,7 @@ export function RenameDialog({ label, error, onSave, onCancel }) {
         <Text variant="label" tone="muted">
           Label
         </Text>
-        <Text variant="caption" tone={length === MAX_LABEL_CHARACTERS ? 'alert' : 'muted'}>
+        <Text variant="note" tone={length === MAX_LABEL_CHARACTERS ? 'alert' : 'muted'}>
           {length} of {MAX_LABEL_CHARACTERS} characters
         </Text>
       </Row>

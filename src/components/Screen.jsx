@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { HeaderSlotHost } from './HeaderSlot';
+import { ScrollLockContext } from './scrollLock';
 import { Text } from './Text';
-import { SPACE, themedStyles, useColors } from './theme';
+import { HEADER_PX, SPACE, themedStyles, useColors } from './theme';
 
 const MAX_CONTENT_PX = 640;
 
@@ -13,25 +15,28 @@ export function Frame({ title, onBack, action, status, children }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={styles.header}>
-        {onBack && <IconButton label="Back" icon="arrow-left" onPress={onBack} />}
-        <Text variant="title" role="heading" style={[styles.title, !onBack && styles.inset]}>
-          {title}
-        </Text>
-        {action}
-      </View>
-      <View style={styles.rule}>{status}</View>
-      {children}
+      <HeaderSlotHost>
+        <View style={styles.header}>
+          {onBack && <IconButton label="Back" icon="arrow-left" onPress={onBack} />}
+          <Text variant="title" role="heading" style={[styles.title, !onBack && styles.inset]}>
+            {title}
+          </Text>
+          {action}
+        </View>
+        <View style={styles.rule}>{status}</View>
+        {children}
+      </HeaderSlotHost>
     </View>
   );
 }
 
 /** A scrolling page. With `onBack` it covers the tab bar, so it keeps clear of the home bar itself. */
-export function Screen({ onRefresh, stickyIndex, children, ...frame }) {
+export function Screen({ onRefresh, stickyIndex, dense = false, children, ...frame }) {
   const styles = useScreenStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const [pulled, setPulled] = useState(false);
+  const [locked, setLocked] = useState(false);
 
   async function onPull() {
     setPulled(true);
@@ -41,24 +46,31 @@ export function Screen({ onRefresh, stickyIndex, children, ...frame }) {
 
   return (
     <Frame {...frame}>
-      <ScrollView
-        testID="page"
-        stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}
-        contentContainerStyle={[styles.content, frame.onBack && { paddingBottom: SPACE.xl + bottom }]}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={pulled}
-              onRefresh={onPull}
-              tintColor={colors.pen}
-              colors={[colors.pen]}
-              progressBackgroundColor={colors.panel}
-            />
-          )
-        }
-      >
-        {children}
-      </ScrollView>
+      <ScrollLockContext value={setLocked}>
+        <ScrollView
+          testID="page"
+          scrollEnabled={!locked}
+          stickyHeaderIndices={stickyIndex === undefined ? undefined : [stickyIndex]}
+          contentContainerStyle={[
+            styles.content,
+            dense && styles.dense,
+            frame.onBack && { paddingBottom: SPACE.xl + bottom },
+          ]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={pulled}
+                onRefresh={onPull}
+                tintColor={colors.pen}
+                colors={[colors.pen]}
+                progressBackgroundColor={colors.panel}
+              />
+            )
+          }
+        >
+          {children}
+        </ScrollView>
+      </ScrollLockContext>
     </Frame>
   );
 }
@@ -68,7 +80,7 @@ export const useScreenStyles = themedStyles(colors => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 48,
+    minHeight: HEADER_PX,
     paddingHorizontal: SPACE.xs,
   },
   rule: { borderBottomWidth: 1, borderBottomColor: colors.rule },
@@ -78,8 +90,10 @@ export const useScreenStyles = themedStyles(colors => ({
     width: '100%',
     maxWidth: MAX_CONTENT_PX,
     alignSelf: 'center',
-    padding: SPACE.m,
+    paddingHorizontal: SPACE.m,
+    paddingTop: SPACE.s,
     paddingBottom: SPACE.xl,
     gap: SPACE.s,
   },
+  dense: { paddingBottom: SPACE.s, gap: 6 },
 }));

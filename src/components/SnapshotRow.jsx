@@ -14,7 +14,7 @@ export function SnapshotRow({ snapshot: { label, createdAt }, icon, ...props }) 
       <View style={styles.words}>
         <Text variant="strong">{label ?? saved}</Text>
         {label !== null && (
-          <Text variant="caption" tone="muted">
+          <Text variant="note" tone="muted">
             {saved}
           </Text>
         )}

@@ -1,30 +1,68 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { NO_VALUE } from '../utils/formatNumber';
 import { formatMoment } from '../utils/formatTime';
 import { formatFigure } from '../utils/units';
 import { Figure } from './Figure';
-import { TableRow } from './layout';
-import { Text } from './Text';
+import { Text, useTypeStyle } from './Text';
+import { SPACE, themedStyles } from './theme';
+import { Touchable } from './Touchable';
 
-/** The low, high and mean of a `summary` (utils/statistics.js), named by `names`; dashes when it is null. */
-export function Statistics({ summary, unit, names, todayMs, seconds = false }) {
-  const rows = [
-    ['stat-min', summary?.min],
-    ['stat-max', summary?.max],
-    ['stat-mean', summary && { value: summary.mean }],
-  ];
-  return rows.map(([testID, stat], i) => (
-    <TableRow key={testID} testID={testID}>
-      <View style={styles.words}>
-        <Text>{names[i]}</Text>
-        {stat?.timeMs !== undefined && (
-          <Text variant="caption" tone="muted">
-            {formatMoment(stat.timeMs, todayMs, { seconds })}
-          </Text>
-        )}
-      </View>
-      <Figure variant="stat" figure={formatFigure(stat?.value, unit)} unit={unit.symbol} />
-    </TableRow>
-  ));
+/** "16 Oct, 16:53:45" in ems. Narrower than this, the three stack. */
+const COLUMN_EMS = 7.3;
+
+const Statistic = memo(function Statistic({ testID, name, value, timeMs, unit, todayMs, seconds, onOpen }) {
+  const styles = useStyles();
+  const flexBasis = COLUMN_EMS * useTypeStyle('note').fontSize;
+  const opens = onOpen && timeMs !== undefined;
+  const Cell = opens ? Touchable : View;
+  return (
+    <Cell
+      testID={testID}
+      accessible
+      style={[styles.cell, { flexBasis }]}
+      {...(opens && { accessibilityHint: 'Opens the close-up', onPress: () => onOpen(timeMs) })}
+    >
+      <Text variant="note" tone="muted">
+        {name}
+      </Text>
+      {value === undefined ? (
+        <Figure variant="stat" figure={NO_VALUE} muted />
+      ) : (
+        <Figure variant="stat" figure={formatFigure(value, unit)} unit={unit.symbol} />
+      )}
+      {timeMs !== undefined && (
+        <Text variant="note" tone={opens ? 'pen' : 'muted'} style={opens && styles.link}>
+          {formatMoment(timeMs, todayMs, { seconds })}
+        </Text>
+      )}
+    </Cell>
+  );
+});
+
+/**
+ * The low, high and mean of a `summary` (utils/statistics.js), named by `names`; dashes when it is null.
+ * With `onOpen(timeMs)`, the low and the high can be pressed.
+ */
+export function Statistics({ summary, names, ...shared }) {
+  return (
+    <View style={useStyles().row}>
+      <Statistic testID="stat-min" name={names[0]} {...summary?.min} {...shared} />
+      <Statistic testID="stat-max" name={names[1]} {...summary?.max} {...shared} />
+      <Statistic testID="stat-mean" name={names[2]} value={summary?.mean} {...shared} />
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ words: { flexShrink: 1 } });
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACE.s,
+    paddingTop: SPACE.s,
+    borderTopWidth: 1,
+    borderTopColor: colors.grid,
+  },
+  cell: { flexGrow: 1, justifyContent: 'flex-start' },
+  link: { textDecorationLine: 'underline' },
+}));

@@ -1,39 +1,140 @@
 import { ActivityIndicator, View } from 'react-native';
+import { useAnnouncement } from './announce';
+import { HeadlineFigure, Meaning, Qualifiers } from './Headline';
 import { Icon } from './Icon';
+import { Row } from './layout';
 import { Text } from './Text';
 import { SPACE, themedStyles, useColors } from './theme';
 import { Touchable } from './Touchable';
 
+// A tile opens its detail and is read out as `sentence`. With `error` it is grey and its message retries.
+// Loading, current, stale or failed, it keeps its height, so that nothing moves under a finger.
+
 const UNAVAILABLE = 'Unavailable – tap to retry';
 
-/** The body opens the detail and is read out as `sentence`. With `error` the tile is grey and its message retries. */
-export function Tile({ testID, title, icon, sentence, loading, error, onOpen, onRetry, children }) {
+function Title({ title, icon, loading }) {
   const styles = useStyles();
-  const colors = useColors();
+  const { muted } = useColors();
   return (
-    <View testID={testID} style={[styles.tile, error && styles.failed]}>
-      <Touchable aria-label={sentence} style={styles.body} onPress={onOpen}>
-        <View style={styles.line}>
+    <View style={styles.title}>
+      <View style={styles.icon}>
+        {loading ? (
+          <ActivityIndicator color={muted} style={styles.spinner} />
+        ) : (
           <Icon name={icon} size={16} tone="muted" />
-          <Text variant="label" tone="muted" style={styles.fill}>
-            {title}
-          </Text>
-          {loading ? <ActivityIndicator color={colors.muted} /> : <Icon name="chevron-right" tone="muted" />}
+        )}
+      </View>
+      <Text variant="label" tone="muted" style={styles.shrink}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+function Retry({ title, error, onRetry, style, before, after }) {
+  const live = useAnnouncement(`${title} is unavailable`);
+  return (
+    <Touchable aria-label={`${title}: ${UNAVAILABLE}. ${error}`} style={style} onPress={onRetry} {...live}>
+      {before}
+      <Text variant="badge" tone="pen">
+        {UNAVAILABLE}
+      </Text>
+      {after}
+    </Touchable>
+  );
+}
+
+/** Two lines, over any `children`. */
+export function RowTile({ testID, headline, sentence, onOpen, children, ...state }) {
+  const styles = useStyles();
+  const figure = <HeadlineFigure headline={headline} variant="row" />;
+  const picture = children && <View style={styles.picture}>{children}</View>;
+  if (state.error) {
+    return (
+      <View testID={testID} style={[styles.tile, styles.failed]}>
+        <View style={styles.halves}>
+          <Retry
+            {...state}
+            style={styles.body}
+            before={
+              <View style={styles.firstLine}>
+                <Title {...state} />
+              </View>
+            }
+          />
+          <Touchable aria-label={sentence} style={[styles.body, styles.rightHalf]} onPress={onOpen}>
+            {figure}
+            <Qualifiers headline={headline} style={styles.toRight} />
+          </Touchable>
         </View>
-        {children}
+        {picture && (
+          <Touchable
+            accessible={false}
+            aria-hidden
+            tabIndex={-1}
+            style={[styles.body, styles.under]}
+            onPress={onOpen}
+          >
+            {picture}
+          </Touchable>
+        )}
+      </View>
+    );
+  }
+  return (
+    <View testID={testID} style={styles.tile}>
+      <Touchable aria-label={sentence} style={styles.body} onPress={onOpen}>
+        <Row spread>
+          <Title {...state} />
+          {figure}
+        </Row>
+        <Row spread>
+          <Qualifiers headline={headline} />
+          <Meaning headline={headline} />
+        </Row>
+        {picture}
       </Touchable>
-      {error && (
-        <Touchable style={[styles.line, styles.retry]} onPress={onRetry}>
-          <Icon name="refresh" tone="pen" />
-          <View style={styles.fill}>
-            <Text variant="chip" tone="pen">
-              {UNAVAILABLE}
+    </View>
+  );
+}
+
+/** The large tile. `caption` stands over `children`, a picture `pictureHeightPx` tall whose place a failure takes. */
+export function HeroTile({
+  testID,
+  headline,
+  sentence,
+  caption,
+  pictureHeightPx,
+  onOpen,
+  children,
+  ...state
+}) {
+  const styles = useStyles();
+  return (
+    <View testID={testID} style={[styles.tile, state.error && styles.failed]}>
+      <Touchable aria-label={sentence} style={[styles.body, styles.hero]} onPress={onOpen}>
+        <Row spread>
+          <Title {...state} />
+          <Icon name="chevron-right" size={16} tone="muted" />
+        </Row>
+        <Row spread>
+          <HeadlineFigure headline={headline} variant="hero" />
+          <Meaning headline={headline} />
+        </Row>
+        <Qualifiers headline={headline} />
+        <View style={styles.caption}>{caption}</View>
+        {!state.error && children}
+      </Touchable>
+      {state.error && (
+        <Retry
+          {...state}
+          style={[styles.body, styles.retryBand, { minHeight: pictureHeightPx }]}
+          after={
+            <Text variant="note" tone="muted">
+              {state.error}
             </Text>
-            <Text variant="small" tone="muted">
-              {error}
-            </Text>
-          </View>
-        </Touchable>
+          }
+        />
       )}
     </View>
   );
@@ -42,13 +143,18 @@ export function Tile({ testID, title, icon, sentence, loading, error, onOpen, on
 const useStyles = themedStyles(colors => ({
   tile: { backgroundColor: colors.panel, borderColor: colors.rule, borderWidth: 1 },
   failed: { backgroundColor: colors.paper },
-  body: { padding: SPACE.m, gap: SPACE.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  fill: { flex: 1 },
-  retry: {
-    paddingHorizontal: SPACE.m,
-    paddingVertical: SPACE.s,
-    borderTopWidth: 1,
-    borderTopColor: colors.rule,
-  },
+  body: { paddingHorizontal: 10, paddingVertical: 7 },
+  hero: { paddingTop: SPACE.s },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  icon: { width: 16, height: 16, alignItems: 'center', justifyContent: 'center' },
+  spinner: { transform: [{ scale: 0.7 }] },
+  shrink: { flexShrink: 1 },
+  picture: { marginTop: SPACE.xs },
+  caption: { marginVertical: SPACE.xs },
+  halves: { flexDirection: 'row', flexWrap: 'wrap' },
+  firstLine: { flexGrow: 1, justifyContent: 'center' },
+  rightHalf: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end', paddingLeft: 0 },
+  toRight: { justifyContent: 'flex-end' },
+  under: { paddingTop: 0, marginTop: -7 },
+  retryBand: { borderTopWidth: 1, borderTopColor: colors.rule },
 }));

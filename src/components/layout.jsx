@@ -32,8 +32,29 @@ export function TableRow({ children, style, ...props }) {
   );
 }
 
-export function Swatch({ color }) {
-  return <View style={[useStyles().swatch, { backgroundColor: color }]} />;
+/** A name, over any `detail`, and its value. */
+export function TableLine({ name, detail, children }) {
+  const styles = useStyles();
+  return (
+    <TableRow>
+      <View style={styles.shrink}>
+        <Text variant="cell">{name}</Text>
+        {detail && (
+          <Text variant="note" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Text variant="total" style={styles.toRight}>
+        {children}
+      </Text>
+    </TableRow>
+  );
+}
+
+export function Swatch({ color, small = false }) {
+  const sizePx = small ? 7 : 10;
+  return <View style={{ width: sizePx, height: sizePx, backgroundColor: color }} />;
 }
 
 const useStyles = themedStyles(colors => ({
@@ -54,5 +75,6 @@ const useStyles = themedStyles(colors => ({
     gap: SPACE.s,
   },
   tableRow: { borderTopColor: colors.grid, borderTopWidth: 1, paddingTop: SPACE.s },
-  swatch: { width: 10, height: 10 },
+  shrink: { flexShrink: 1 },
+  toRight: { marginLeft: 'auto' },
 }));

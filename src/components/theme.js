@@ -18,7 +18,9 @@ export const PALETTES = {
     abnormal: '#AE241C',
     normalWash: '#E0F0E3',
     alertWash: '#FAEFD4',
-    abnormalWash: '#FAE1DC',
+    abnormalWash: '#FBE9E5',
+    normalSlab: '#9FCBB0',
+    trace: { normal: '#2F8159', alert: '#C26E00', abnormal: '#C4281E' },
     sources: {
       wind: '#2B7FB8',
       solar: '#E3AE1C',
@@ -45,8 +47,10 @@ export const PALETTES = {
     alert: '#F0B757',
     abnormal: '#FF8F85',
     normalWash: '#17322A',
-    alertWash: '#312B1C',
-    abnormalWash: '#3A2224',
+    alertWash: '#3B2C12',
+    abnormalWash: '#2C1E25',
+    normalSlab: '#33664F',
+    trace: { normal: '#55B386', alert: '#FFB84D', abnormal: '#FF7A6E' },
     sources: {
       wind: '#58A9E0',
       solar: '#F2CB55',
@@ -62,6 +66,7 @@ export const PALETTES = {
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const TOUCH_PX = 44;
+export const HEADER_PX = 48;
 
 const MONO = Platform.select({
   ios: 'Menlo',
@@ -71,23 +76,28 @@ const MONO = Platform.select({
 
 /** `maxScale` stops a style growing with the system's text size where it would no longer fit 320 px. */
 export const TYPE = {
-  hero: { fontSize: 56, lineHeight: 62, fontWeight: '300', maxScale: 1.2 },
+  hero: { fontSize: 48, lineHeight: 52, fontWeight: '300', maxScale: 1.2 },
   figure: { fontSize: 32, lineHeight: 38, fontWeight: '400', maxScale: 1.5 },
-  title: { fontSize: 22, lineHeight: 28, fontWeight: '700', maxScale: 1.2 },
+  title: { fontSize: 22, lineHeight: 28, fontWeight: '700', maxScale: 1.1 },
+  row: { fontSize: 22, lineHeight: 26, fontWeight: '400', maxScale: 1.6 },
   stat: { fontSize: 20, lineHeight: 26, fontWeight: '500', maxScale: 1.6 },
   body: { fontSize: 16, lineHeight: 22 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
-  small: { fontSize: 14, lineHeight: 20 },
   cell: { fontSize: 16, lineHeight: 22, maxScale: 1.5 },
   total: { fontSize: 16, lineHeight: 22, fontWeight: '600', maxScale: 1.5 },
-  chip: { fontSize: 13, lineHeight: 18, fontWeight: '600', maxScale: 1.7 },
+  readout: { fontSize: 16, lineHeight: 20, fontWeight: '600', maxScale: 1.1 },
+  small: { fontSize: 14, lineHeight: 20 },
+  chip: { fontSize: 14, lineHeight: 20, fontWeight: '600', maxScale: 1.6 },
+  step: { fontSize: 14, lineHeight: 20, fontWeight: '600', maxScale: 1.3 },
+  unit: { fontSize: 13, lineHeight: 16, maxScale: 1.7 },
+  note: { fontSize: 12, lineHeight: 16, maxScale: 1.8 },
+  aside: { fontSize: 12, lineHeight: 16, fontStyle: 'italic', maxScale: 1.8 },
+  badge: { fontSize: 12, lineHeight: 16, fontWeight: '600', maxScale: 1.8 },
   label: { fontSize: 12, lineHeight: 16, fontFamily: MONO, fontWeight: '700', maxScale: 1.8 },
-  caption: { fontSize: 12, lineHeight: 17, fontFamily: MONO, maxScale: 1.8 },
-  note: { fontSize: 12, lineHeight: 16, maxScale: 1.7 },
   status: { fontSize: 12, lineHeight: 16, maxScale: 1.3 },
+  readoutTime: { fontSize: 12, lineHeight: 16, maxScale: 1.1 },
   axis: { fontSize: 11, lineHeight: 14, fontFamily: MONO, maxScale: 1.3 },
-  readout: { fontSize: 14, lineHeight: 19, fontWeight: '600', maxScale: 1.25 },
-  tab: { fontSize: 11, lineHeight: 14, fontWeight: '600', maxScale: 1.2 },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '600', maxScale: 1.15 },
 };
 
 /** The system's settings, `{dark, textScale}`, from ThemeRoot. */

@@ -1,52 +1,64 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../components/Button';
-import { Row } from '../components/layout';
+import { Button, IconButton } from '../components/Button';
 import { EmptyState } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { FEED_IDS } from '../stores/feeds';
 import { useCache, useOffline, useRefresh, useServices, useSettings } from '../stores/hooks';
+import { FrequencyTile } from './frequency/FrequencyTile';
 import { DataStatus, StorageProblem } from './parts/DataStatus';
-import { FeedTile } from './parts/FeedTile';
+import { MixTile, PlainTile } from './parts/PlainTiles';
 import { SaveSnapshot } from './parts/SaveSnapshot';
+
+const TILES_WITH_PICTURES = { frequency: FrequencyTile, generation: MixTile };
+
+function NothingYet() {
+  const { manual } = useServices();
+  const loading = useRefresh(({ feeds }) => FEED_IDS.some(id => feeds[id].loading));
+  return (
+    <EmptyState icon="cloud-off-outline" message="No data yet. Connect to load the grid">
+      <Button primary label="Retry" busy={loading} onPress={() => manual.retry()} />
+    </EmptyState>
+  );
+}
+
+function Tiles({ onOpenSettings }) {
+  const tiles = useSettings(state => state.tiles).filter(tile => tile.visible);
+  if (tiles.length === 0) {
+    return (
+      <EmptyState icon="eye-off-outline" message="Every tile is hidden. Choose which to show in Settings.">
+        <Button primary label="Open Settings" onPress={onOpenSettings} />
+      </EmptyState>
+    );
+  }
+  return tiles.map(({ tileId }) => {
+    const Tile = TILES_WITH_PICTURES[tileId] ?? PlainTile;
+    return <Tile key={tileId} feedId={tileId} />;
+  });
+}
 
 export function Dashboard({ navigation }) {
   const { manual, schedule } = useServices();
-  const tiles = useSettings(state => state.tiles).filter(tile => tile.visible);
   const hasData = useCache(state => FEED_IDS.some(id => state.status[id].latest !== null));
   const offline = useOffline();
-  const loading = useRefresh(state => FEED_IDS.some(id => state.feeds[id].loading));
   const onRefresh = () => manual.refresh();
 
   useFocusEffect(useCallback(() => schedule.refillIfCleared(), [schedule]));
 
-  if (offline && !hasData) {
-    return (
-      <Screen title="Britain’s grid" onRefresh={() => manual.retry()}>
-        <EmptyState icon="cloud-off-outline" message="No data yet. Connect to load the grid">
-          <Button primary label="Retry" busy={loading} onPress={() => manual.retry()} />
-        </EmptyState>
-      </Screen>
-    );
-  }
+  const actions = (
+    <>
+      <IconButton captioned testID="refresh" label="Refresh" icon="refresh" onPress={onRefresh} />
+      <SaveSnapshot />
+    </>
+  );
   return (
-    <Screen title="Britain’s grid" status={<DataStatus />} onRefresh={onRefresh}>
-      <Row>
-        <Button testID="refresh" label="Refresh" icon="refresh" style={styles.button} onPress={onRefresh} />
-        <SaveSnapshot style={styles.button} />
-      </Row>
+    <Screen dense title="Britain’s grid" action={actions} status={<DataStatus />} onRefresh={onRefresh}>
       <StorageProblem />
-      {tiles.map(({ tileId }) => (
-        <FeedTile key={tileId} feedId={tileId} />
-      ))}
-      {tiles.length === 0 && (
-        <EmptyState icon="eye-off-outline" message="Every tile is hidden. Choose which to show in Settings.">
-          <Button primary label="Open Settings" onPress={() => navigation.navigate('settings')} />
-        </EmptyState>
+      {offline && !hasData ? (
+        <NothingYet />
+      ) : (
+        <Tiles onOpenSettings={() => navigation.navigate('settings')} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,9 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createFakeProviders } from '../../test/fakeProviders';
 import { createMemoryStorage } from '../../test/memoryStorage';
-import { openApp, openTile, press, tap, textOf, wait } from '../../test/openApp';
+import { openApp, openTile, press, pressOn, tap, textOf, wait } from '../../test/openApp';
 import { openStores, withFakeClock } from '../../test/openStores';
 import { FEED_IDS } from '../stores/feeds';
 import { DAY_MS, MINUTE_MS } from '../utils/time';
@@ -26,7 +27,7 @@ test('one slow feed holds up nothing', async () => {
   const app = await openApp({ accept: false });
   app.feed.setFault({ delayMs: 9000 }, 'getDemand');
   await press('I understand');
-  expect([textOf('tile-demand'), screen.getAllByText(/^as of/).length]).toEqual(['Demand Loading…', 6]);
+  expect([textOf('tile-demand'), screen.getAllByText(/^as of/).length]).toEqual(['Demand – Loading…', 6]);
   await wait(9000);
   expect(textOf('tile-demand')).toContain('24.0 GW');
 });
@@ -111,4 +112,17 @@ test.each([
   expect([...app.storage.values.keys()]).toEqual(['settings']);
   await tap('tab-dashboard');
   expect(textOf()).toMatch(expected);
+});
+
+test('About says which figures come from whom, and opens their licences', async () => {
+  Linking.openURL.mockResolvedValue();
+  await openApp();
+  await tap('tab-settings');
+  expect(textOf()).toMatch(/Solar and small wind estimates Supported by .* Gas storage National Gas/);
+  for (const link of screen.getAllByRole('link', { name: /licence/ })) await pressOn(link);
+  expect(Linking.openURL.mock.calls.map(([url]) => new URL(url).host)).toEqual([
+    'www.elexon.co.uk',
+    'creativecommons.org',
+    'www.neso.energy',
+  ]);
 });

@@ -1,46 +1,25 @@
+import { memo, useCallback } from 'react';
 import { BandTimes } from '../components/BandTimes';
-import { BandedTrace, BandShading, ReferenceLines } from '../components/charts/FrequencyMarks';
+import { Later } from '../components/Later';
 import { Panel } from '../components/layout';
 import { Text } from '../components/Text';
 import { FEEDS } from '../stores/feeds';
 import { useFeed, useSettings } from '../stores/hooks';
 import { TOP_UP_SETTING_MINUTES } from '../stores/schedule';
-import { frequencyAxis } from '../utils/chart/valueAxis';
-import { frequencyStatus, secondsByStatus, STATUS_NAMES } from '../utils/frequency';
+import { furthest, secondsByBand } from '../utils/excursions';
 import { staleReason } from '../utils/freshness';
-import { HERTZ } from '../utils/units';
+import { useExcursions, useOpenCloseUp } from './frequency/excursionHooks';
+import { Excursions } from './frequency/Excursions';
+import { FREQUENCY_MEASURE } from './frequency/measure';
 import { DetailScreen } from './parts/DetailScreen';
 import { RangePanel, useRangeView } from './parts/RangePanel';
-
-function Marks({ plot, columns }) {
-  // A pen as wide as a column leaves no stripes between neighbours.
-  const columnPx = columns.columnMs * plot.x.slope;
-  return (
-    <>
-      <BandedTrace plot={plot} columns={columns} widthPx={Math.max(1, columnPx)} />
-      <ReferenceLines plot={plot} />
-    </>
-  );
-}
-
-const MEASURE = {
-  name: 'Frequency',
-  unit: HERTZ,
-  seconds: true,
-  heightPx: 260,
-  statisticNames: ['Lowest reading', 'Highest reading', 'Mean'],
-  bandName: milliHz => STATUS_NAMES[frequencyStatus(milliHz)],
-  axis: frequencyAxis,
-  Backdrop: BandShading,
-  Marks,
-};
 
 function StaleReason() {
   const feed = useFeed('frequency');
   const refreshMinutes = useSettings(state => state.refreshMinutes);
   const toppedUp = refreshMinutes === TOP_UP_SETTING_MINUTES;
   const reason = feed.stale && staleReason(FEEDS.frequency, { ...feed, refreshMinutes, toppedUp });
-  return reason && <Text variant="small">{reason}</Text>;
+  return reason && <Text variant="note">{reason}</Text>;
 }
 
 // Fixed elements, which React skips each time a day of history lands.
@@ -63,15 +42,43 @@ const EXPLANATION = (
   </Panel>
 );
 
-export function FrequencyDetail() {
-  const view = useRangeView('frequency', 'milliHz');
+const UnderChart = memo(function UnderChart({ periodId, readingCount, excursions, partial }) {
   return (
-    <DetailScreen feedId="frequency" aside={STALE_REASON}>
-      <RangePanel view={view} measure={MEASURE} />
-      {view.summary && (
-        <BandTimes secondsByStatus={secondsByStatus(view.summary)} partial={view.unloaded.length > 0} />
+    <>
+      {readingCount > 0 && (
+        <>
+          <Excursions excursions={excursions} periodId={periodId} partial={partial} />
+          <BandTimes seconds={secondsByBand(readingCount, excursions)} partial={partial} />
+        </>
       )}
       {EXPLANATION}
+    </>
+  );
+});
+
+export function FrequencyDetail() {
+  const view = useRangeView('frequency', 'milliHz');
+  const { excursions, peaks } = useExcursions(view.summary);
+  const periodId = view.period.id;
+  const openCloseUp = useOpenCloseUp(periodId);
+  const openReadings = useCallback(readings => openCloseUp(readings.reduce(furthest).timeMs), [openCloseUp]);
+  return (
+    <DetailScreen feedId="frequency" aside={STALE_REASON}>
+      <RangePanel
+        view={view}
+        measure={FREQUENCY_MEASURE}
+        peaks={peaks}
+        onOpenReadings={openReadings}
+        onOpenMoment={openCloseUp}
+      />
+      <Later>
+        <UnderChart
+          periodId={periodId}
+          readingCount={view.summary?.count ?? 0}
+          excursions={excursions}
+          partial={view.unloaded.length > 0}
+        />
+      </Later>
     </DetailScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { GasChart } from '../components/charts/GasChart';
-import { Panel, TableRow } from '../components/layout';
+import { Panel, TableLine } from '../components/layout';
 import { Text } from '../components/Text';
 import { FEEDS } from '../stores/feeds';
 import { useFeed } from '../stores/hooks';
@@ -20,15 +20,6 @@ import { DetailScreen } from './parts/DetailScreen';
 /** Within what a refresh asks for, so that one request serves the screen. */
 const HISTORY_MS = FEEDS.gas.recentMs - DAY_MS;
 
-function Line({ name, children }) {
-  return (
-    <TableRow>
-      <Text>{name}</Text>
-      <Text variant="strong">{children}</Text>
-    </TableRow>
-  );
-}
-
 function Stock({ latest, load }) {
   const { series, range, unloaded } = useReadings('gas', 'gwh', useRollingRange('gas', HISTORY_MS));
   // A reply leaves out a false day, but that erases nothing already cached.
@@ -41,14 +32,14 @@ function Stock({ latest, load }) {
     <>
       <Panel title="Against last year" testID="year-on-year">
         {[newest, change?.then].filter(Boolean).map(({ timeMs, value }) => (
-          <Line key={timeMs} name={formatDate(timeMs)}>
+          <TableLine key={timeMs} name={formatDate(timeMs)}>
             {formatQuantity(value, GIGAWATT_HOURS)}
-          </Line>
+          </TableLine>
         ))}
         {change ? (
-          <Line name="Difference">
+          <TableLine name="Difference">
             {formatSigned(change.changeGWh)} GWh ({formatSigned(change.changePct, 1)}%)
-          </Line>
+          </TableLine>
         ) : (
           <Text tone="muted">No comparison</Text>
         )}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Donut } from '../components/charts/Donut';
 import { MixChart } from '../components/charts/MixChart';
-import { Chip } from '../components/Chip';
+import { Badge } from '../components/Badge';
 import { Panel, Row } from '../components/layout';
 import { MixTable } from '../components/MixTable';
 import { Text } from '../components/Text';
@@ -21,7 +21,7 @@ function MixNow({ mix, muted }) {
     <>
       <Donut mix={mix} muted={muted} />
       <Row>
-        {renewablesBeatGas(mix) && <Chip label="Renewables leading" tone={muted ? 'muted' : 'normal'} />}
+        {renewablesBeatGas(mix) && <Badge label="Renewables leading" tone={muted ? 'muted' : 'normal'} />}
         <Text variant="small" tone={muted ? 'muted' : 'ink'}>
           {describeLead(mix)}
         </Text>

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, openTile, press, tap, textOf, wait } from '../../test/openApp';
+import { openApp, openTile, press, tap, textOf, touchChart, wait } from '../../test/openApp';
 import { TEATIME_MS, withFakeClock } from '../../test/openStores';
 import { fixedGrid } from '../api/standIn/fixedGrid';
 import { FEED_IDS } from '../stores/feeds';
@@ -13,13 +13,13 @@ const pageText = () => textOf('page');
 test.each(FEED_IDS)('%s has loading, failed, empty and offline states', async feedId => {
   const app = await openApp({ grid: NOTHING, fault: { delayMs: 3000, status: 500 } });
   await openTile(feedId);
-  expect(textOf('newest')).toBe('Loading…');
+  expect(textOf('newest')).toBe('– Loading…');
   await wait(20_000);
   expect(pageText()).toMatch(/^Unavailable .*HTTP 500.* Retry/);
 
   app.feed.setFault({});
   await press('Refresh');
-  expect(textOf('newest')).toMatch(/^Nothing published lately/);
+  expect(textOf('newest')).toMatch(/^– Nothing published lately/);
   expect(pageText()).not.toMatch(/Unavailable|Partly|NaN/);
   expect(pageText().includes('No interconnector data for this period')).toBe(feedId === 'interconnectors');
 
@@ -44,10 +44,10 @@ test('generation bands only the half hours where wind and solar exceed gas, and 
   expect(screen.getAllByTestId('renewables-leading')).toHaveLength(2);
   expect(textOf('newest')).toMatch(/Wind and solar together do not exceed gas\.$/);
   await tap('range-30d');
-  expect(['min', 'max', 'mean'].map(name => textOf(`stat-${name}`).split(' ').at(-2))).toEqual([
-    '33.3',
-    '75.0',
-    '43.8',
+  expect(['min', 'max', 'mean'].map(name => textOf(`stat-${name}`).split(' ')[1])).toEqual([
+    '33.3%',
+    '75.0%',
+    '43.8%',
   ]);
 });
 
@@ -68,7 +68,7 @@ test.each([
   await openApp({ grid: { priceGBP: () => 50 } });
   await openTile('price');
   expect(screen.getAllByTestId('price-bar')).toHaveLength(bars);
-  expect(textOf('stat-max')).toBe('High 00:00 50.00 £/MWh');
+  expect(textOf('stat-max')).toBe('High 50.00 £/MWh 00:00');
 });
 
 test('gas with nothing near last year’s date says "No comparison"', async () => {
@@ -122,4 +122,11 @@ test('the carbon legend gives its thresholds', async () => {
   expect(pageText()).toContain(
     'Very low under 50 Low 50–149 Moderate 150–249 High 250–349 Very high 350 and over',
   );
+});
+
+test('the right-hand end of the demand chart reads the newest half hour, which the source trails', async () => {
+  await openApp({ grid: { demandMW: timeMs => (timeMs < TEATIME_MS - HOUR_MS ? 24000 : null) } });
+  await openTile('demand');
+  await (await touchChart(9999)).lift();
+  expect(textOf('readout')).toBe('24.0 GW 17:00');
 });

@@ -1,11 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Later } from '../components/Later';
 import { SampleLabel } from '../components/SampleLabel';
+import { TapShield } from '../components/TapShield';
 import { SPACE, useColors, useIsDark } from '../components/theme';
+import { AllExcursions } from '../pages/AllExcursions';
 import { CarbonDetail } from '../pages/CarbonDetail';
+import { CloseUp } from '../pages/CloseUp';
 import { DemandDetail } from '../pages/DemandDetail';
 import { Disclaimer } from '../pages/Disclaimer';
 import { FrequencyDetail } from '../pages/FrequencyDetail';
@@ -21,10 +25,11 @@ import { TAB_BAR_PX, Tabs } from './Tabs';
 
 const Stack = createStackNavigator();
 
-const SCREENS = {
-  tabs: Tabs,
+const PUSHED_SCREENS = {
   demand: DemandDetail,
   frequency: FrequencyDetail,
+  excursions: AllExcursions,
+  closeUp: CloseUp,
   carbon: CarbonDetail,
   generation: GenerationDetail,
   interconnectors: InterconnectorsDetail,
@@ -38,6 +43,9 @@ const styles = StyleSheet.create({ card: { flex: 1 } });
 
 // The back swipe starts only at the screen's edge, left of any chart.
 const SCREEN_OPTIONS = { headerShown: false, gestureResponseDistance: SPACE.xl, cardStyle: styles.card };
+
+/** The screen starts to slide in at once, and is built as it goes. */
+const builtLater = ({ children }) => <Later>{children}</Later>;
 
 function Screens() {
   const colors = useColors();
@@ -60,8 +68,9 @@ function Screens() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {Object.entries(SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        <Stack.Screen name="tabs" component={Tabs} />
+        {Object.entries(PUSHED_SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} layout={builtLater} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>
@@ -71,11 +80,13 @@ function Screens() {
 export function Router() {
   const { isSample } = useServices();
   const accepted = useSettings(state => state.disclaimerAccepted);
+  const [acceptedAtLaunch] = useState(accepted);
   return (
     <>
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
       {isSample && <SampleLabel />}
       <ErrorBoundary>{accepted ? <Screens /> : <Disclaimer />}</ErrorBoundary>
+      {accepted && !acceptedAtLaunch && <TapShield />}
       <Toasts bottomPx={TAB_BAR_PX} />
     </>
   );

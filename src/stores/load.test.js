@@ -1,6 +1,6 @@
 import { holdReplies, NEVER } from '../../test/fakeProviders';
 import { lastMs, openStores, pass, withFakeClock } from '../../test/openStores';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
 
 withFakeClock();
 
@@ -58,7 +58,7 @@ test('a refusal ends the load without failing the feed, and the feed’s next su
   expect([held.length, app.cache.statusOf('frequency').lastError]).toEqual([2, null]);
   expect(load.state().error).toMatch(/403/);
   app.providers.heal();
-  await pass(2 * MINUTE_MS);
+  await pass(2 * MINUTE_MS + SECOND_MS);
   expect([load.state(), app.unloaded('frequency', lastMs(WEEK_MS))]).toEqual([IDLE, []]);
 });
 

@@ -1,5 +1,8 @@
 import { FeedError } from '../api/FeedError';
-import { throwIfAborted } from '../utils/cancel';
+import { sleep, throwIfAborted } from '../utils/cancel';
+
+/** Reading a reply this long and storing it would together hold up a touch, so each gets its own task. */
+const MANY_RECORDS = 2000;
 
 export const APP_FAULT = 'Grid Trace hit a fault of its own. The provider is not to blame.';
 
@@ -18,6 +21,7 @@ export const createRequest =
       const records = await feed.fetch(gridFeed, range, options);
       throwIfAborted(options.signal);
       connection.setOffline(false);
+      if (records.length > MANY_RECORDS) await sleep(0, options.signal);
       return feed.toRows(records);
     } catch (error) {
       if (error.replied && !options.signal.aborted) connection.setOffline(false);

@@ -17,11 +17,3 @@ export function frequencyStatus(milliHz) {
   if (milliHz >= NORMAL_MILLIHZ[0] && milliHz <= NORMAL_MILLIHZ[1]) return 'normal';
   return milliHz >= STATUTORY_MILLIHZ[0] && milliHz <= STATUTORY_MILLIHZ[1] ? 'alert' : 'abnormal';
 }
-
-/** Seconds in each status, as its readings × 15 s, from the summary of a series whose `usual` band is Normal. */
-export function secondsByStatus({ count, unusual }) {
-  const stepSeconds = FREQUENCY_STEP_MS / SECOND_MS;
-  const seconds = { normal: (count - unusual.length) * stepSeconds, alert: 0, abnormal: 0 };
-  for (const milliHz of unusual) seconds[frequencyStatus(milliHz)] += stepSeconds;
-  return seconds;
-}

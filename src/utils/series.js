@@ -16,13 +16,13 @@ export function mapChunks({ stepMs, chunks }, { fromMs, toMs }, memoKey, compute
     const end = Math.min(values.length, Math.floor((toMs - startMs) / stepMs) + 1);
     if (start >= end) continue;
     if (end - start < values.length) {
-      parts.push({ startMs, start, result: compute(values, start, end) });
+      parts.push({ startMs, values, start, result: compute(values, start, end) });
       continue;
     }
     if (!resultsByValues.has(values)) resultsByValues.set(values, {});
     const results = resultsByValues.get(values);
     results[memoKey] ??= compute(values, start, end);
-    parts.push({ startMs, start, result: results[memoKey] });
+    parts.push({ startMs, values, start, result: results[memoKey] });
   }
   return parts;
 }

@@ -19,7 +19,7 @@ function summariseSlots(values, start, end, [usualLow, usualHigh]) {
     }
     sum += value;
     if (value < low || value > high) {
-      if (value < usualLow || value > usualHigh) unusual.push(value);
+      if (value < usualLow || value > usualHigh) unusual.push(i);
       if (value < min) min = value;
       if (value > max) max = value;
       low = min > usualLow ? min : usualLow;
@@ -39,7 +39,8 @@ function summariseSlots(values, start, end, [usualLow, usualHigh]) {
 
 /**
  * `{min, max, sum, mean, count, unusual}` over every reading, or null with none. Extremes are `{value, timeMs}`, the
- * earliest on a tie. `unusual` lists the readings outside the series' `usual` band, if it has one.
+ * earliest on a tie. `unusual` lists the readings outside the series' `usual` band, if it has one, as
+ * `{startMs, values, slots}` for each chunk.
  */
 export function summarise(series, range) {
   const { stepMs, usual = ANY_VALUE } = series;
@@ -50,8 +51,8 @@ export function summarise(series, range) {
   let max = null;
   let sum = 0;
   let count = 0;
-  let unusual = [];
-  for (const { startMs, result } of parts) {
+  const unusual = [];
+  for (const { startMs, values, result } of parts) {
     if (result.count === 0) continue;
     if (!min || result.min < min.value)
       min = { value: result.min, timeMs: startMs + result.minSlot * stepMs };
@@ -59,7 +60,7 @@ export function summarise(series, range) {
       max = { value: result.max, timeMs: startMs + result.maxSlot * stepMs };
     sum += result.sum;
     count += result.count;
-    unusual = unusual.concat(result.unusual);
+    if (result.unusual.length > 0) unusual.push({ startMs, values, slots: result.unusual });
   }
   return count === 0 ? null : { min, max, sum, mean: sum / count, count, unusual };
 }

@@ -1,58 +1,68 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { NO_VALUE } from '../../utils/formatNumber';
 import { sharesPct, SOURCES } from '../../utils/mix';
 import { formatQuantity, PERCENT } from '../../utils/units';
 import { Row, Swatch } from '../layout';
-import { Text } from '../Text';
-import { SPACE, useColors, useTextScale } from '../theme';
+import { Text, useTypeStyle } from '../Text';
+import { SPACE, useColors } from '../theme';
 
-const SIZE_PX = 124;
-const RING_PX = 22;
-const CENTRE_PX = SIZE_PX / 2;
-const RADIUS_PX = CENTRE_PX - RING_PX / 2;
-const PX_PER_PERCENT = (2 * Math.PI * RADIUS_PX) / 100;
+/** "■ Biomass 11.1%" in ems. */
+const ENTRY_EMS = 7.6;
 
-export const describeMix = mix =>
-  SOURCES.map(({ id, name }) => `${name} ${formatQuantity(sharesPct(mix)[id], PERCENT)}`).join(', ');
+export function describeMix(mix) {
+  const shares = sharesPct(mix);
+  return SOURCES.map(({ id, name }) => `${name} ${formatQuantity(shares[id], PERCENT)}`).join(', ');
+}
 
-/** The mix as a ring, clockwise from the top, beside each source's share. */
-export const Donut = memo(function Donut({ mix, muted = false }) {
+function Ring({ shares, sizePx, muted }) {
   const colors = useColors();
-  const legendPx = 120 * useTextScale();
-  const shares = SOURCES.map(({ id }) => sharesPct(mix)[id]);
-  const startPct = i => shares.slice(0, i).reduce((sum, share) => sum + share, 0);
+  const ringPx = sizePx / 5;
+  const centrePx = sizePx / 2;
+  const circle = { cx: centrePx, cy: centrePx, r: centrePx - ringPx / 2, fill: 'none', strokeWidth: ringPx };
+  const pxPerPercent = (2 * Math.PI * circle.r) / 100;
+  const startPct = i => SOURCES.slice(0, i).reduce((sum, { id }) => sum + shares[id], 0);
   return (
-    <Row style={styles.donut}>
-      <Svg testID="donut" width={SIZE_PX} height={SIZE_PX} opacity={muted ? 0.45 : 1}>
-        {SOURCES.map(
-          ({ id }, i) =>
-            shares[i] > 0 && (
-              <Circle
-                key={id}
-                cx={CENTRE_PX}
-                cy={CENTRE_PX}
-                r={RADIUS_PX}
-                fill="none"
-                stroke={colors.sources[id]}
-                strokeWidth={RING_PX}
-                strokeDasharray={[shares[i] * PX_PER_PERCENT, 100 * PX_PER_PERCENT]}
-                transform={`rotate(${(startPct(i) * 3.6 - 90).toFixed(2)} ${CENTRE_PX} ${CENTRE_PX})`}
-              />
-            ),
-        )}
-      </Svg>
-      <View style={[styles.legend, { flexBasis: legendPx }]}>
-        {SOURCES.map(({ id, name }, i) => (
-          <Row key={id}>
-            <Swatch color={colors.sources[id]} />
-            <Text variant="small" tone={muted ? 'muted' : 'ink'} style={styles.name}>
+    <Svg testID={shares ? 'donut' : undefined} width={sizePx} height={sizePx} opacity={muted ? 0.45 : 1}>
+      <Circle {...circle} stroke={colors.grid} />
+      {SOURCES.map(
+        ({ id }, i) =>
+          shares?.[id] > 0 && (
+            <Circle
+              key={id}
+              {...circle}
+              stroke={colors.sources[id]}
+              strokeDasharray={[shares[id] * pxPerPercent, 100 * pxPerPercent]}
+              transform={`rotate(${(startPct(i) * 3.6 - 90).toFixed(2)} ${centrePx} ${centrePx})`}
+            />
+          ),
+      )}
+    </Svg>
+  );
+}
+
+/** The mix as a ring, clockwise from the top, beside each source's share. With no `mix` it only holds its place. */
+export const Donut = memo(function Donut({ mix, compact = false, muted = false }) {
+  const colors = useColors();
+  const variant = compact ? 'note' : 'small';
+  const entryPx = ENTRY_EMS * useTypeStyle(variant).fontSize;
+  const shares = mix && sharesPct(mix);
+  const tone = muted || !mix ? 'muted' : 'ink';
+  return (
+    <Row style={[styles.donut, !compact && styles.roomy]}>
+      <Ring shares={shares} sizePx={compact ? 48 : 124} muted={muted} />
+      <View style={[styles.legend, compact && styles.columns, { flexBasis: entryPx }]}>
+        {SOURCES.map(({ id, name }) => (
+          <View key={id} style={[styles.entry, compact && { width: entryPx }]}>
+            <Swatch color={colors.sources[id]} small={compact} />
+            <Text variant={variant} tone={compact ? 'muted' : tone} style={!compact && styles.name}>
               {name}
             </Text>
-            <Text variant="small" tone={muted ? 'muted' : 'ink'}>
-              {formatQuantity(shares[i], PERCENT)}
+            <Text variant={variant} tone={tone}>
+              {shares ? formatQuantity(shares[id], PERCENT) : NO_VALUE}
             </Text>
-          </Row>
+          </View>
         ))}
       </View>
     </Row>
@@ -60,7 +70,10 @@ export const Donut = memo(function Donut({ mix, muted = false }) {
 });
 
 const styles = StyleSheet.create({
-  donut: { columnGap: SPACE.l, justifyContent: 'center', paddingTop: SPACE.xs },
+  donut: { columnGap: SPACE.m, justifyContent: 'center' },
+  roomy: { columnGap: SPACE.l, paddingTop: SPACE.xs },
   legend: { flexGrow: 1, flexShrink: 1 },
-  name: { flexGrow: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  name: { flexGrow: 1, marginLeft: SPACE.xs },
 });

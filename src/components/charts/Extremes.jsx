@@ -16,9 +16,8 @@ export function Ring({ xPx, yPx }) {
   );
 }
 
-/** Rings the highest and lowest readings. Their labels go above and below, where the trace cannot be. */
+/** Rings the highest and lowest readings. Their labels go in the margins above and below, clear of every line. */
 export function Extremes({ plot, columns, summary, describe }) {
-  const { panel } = useColors();
   const marks = summary.min.timeMs === summary.max.timeMs ? ['max'] : ['max', 'min'];
   return marks.map(which => {
     const extreme = summary[which];
@@ -31,9 +30,8 @@ export function Extremes({ plot, columns, summary, describe }) {
         <Ring xPx={xPx} yPx={yPx} />
         <AxisLabel
           tone="ink"
-          style={{ backgroundColor: panel }}
-          leftPx={Math.min(Math.max(xPx - widthPx / 2, plot.left + 2), plot.right - widthPx - 2)}
-          topPx={which === 'max' ? yPx - RING_PX / 2 - plot.linePx - 2 : yPx + RING_PX / 2 + 2}
+          leftPx={Math.min(Math.max(xPx - widthPx / 2, plot.left + 6), plot.right - widthPx - 2)}
+          topPx={which === 'max' ? 3 : plot.bottom - plot.linePx - 2}
           widthPx={widthPx}
         >
           {label}

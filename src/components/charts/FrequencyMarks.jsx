@@ -1,13 +1,19 @@
 import { useId } from 'react';
 import { Defs, Line, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { PATH_UNITS_PER_PX } from '../../utils/chart/linePath';
+import { dotsByBand, PATH_UNITS_PER_PX } from '../../utils/chart/linePath';
 import { clamp } from '../../utils/chart/scale';
-import { NOMINAL_MILLIHZ, NORMAL_MILLIHZ, STATUTORY_MILLIHZ } from '../../utils/frequency';
+import { frequencyStatus, NOMINAL_MILLIHZ, NORMAL_MILLIHZ, STATUTORY_MILLIHZ } from '../../utils/frequency';
+import { MINUTE_MS } from '../../utils/time';
 import { useColors } from '../theme';
-import { Trace } from './Trace';
+import { Pen, Trace } from './Trace';
+
+// One language on every frequency chart: Normal is a green band and a green trace, and what leaves it is amber or red.
 
 const BANDS_DOWNWARDS = ['abnormal', 'alert', 'normal', 'alert', 'abnormal'];
 const EDGES_DOWNWARDS = [STATUTORY_MILLIHZ[1], NORMAL_MILLIHZ[1], NORMAL_MILLIHZ[0], STATUTORY_MILLIHZ[0]];
+const KEY_PX = 3;
+/** Columns wider than this merge into a slab. */
+const SLAB_COLUMN_MS = 15 * MINUTE_MS;
 
 /** The `{status, topPx, bottomPx}` of each band that is in view. */
 function bandsInView({ y, bottom }) {
@@ -17,54 +23,64 @@ function bandsInView({ y, bottom }) {
   );
 }
 
-export function BandShading({ plot, statuses = ['alert', 'abnormal'], color }) {
-  const colors = useColors();
+/** `fills` gives a colour for each status that is to be shaded. */
+export function BandShading({ plot, fills, widthPx = plot.right - plot.left, name = 'shade' }) {
   return bandsInView(plot)
-    .filter(({ status }) => statuses.includes(status))
+    .filter(({ status }) => fills[status])
     .map(({ status, topPx, bottomPx }) => (
       <Rect
         key={topPx}
-        testID={`shade-${status}`}
+        testID={`${name}-${status}`}
         x={plot.left}
         y={topPx}
-        width={plot.right - plot.left}
+        width={widthPx}
         height={bottomPx - topPx}
-        fill={color ?? colors[`${status}Wash`]}
+        fill={fills[status]}
       />
     ));
 }
 
-export function ReferenceLines({ plot: { left, right, y } }) {
+/** The bands, with a key to them down the axis. `highlight` is an excursion to pick out. */
+export function FrequencyBackdrop({ plot, highlight }) {
+  const colors = useColors();
+  const [fromPx, toPx] = highlight ? [highlight.firstMs, highlight.lastMs].map(plot.x.at) : [];
+  return (
+    <>
+      <BandShading plot={plot} fills={{ normal: colors.normalWash, abnormal: colors.abnormalWash }} />
+      <BandShading plot={plot} fills={colors.trace} widthPx={KEY_PX} name="key" />
+      {highlight && (
+        <Rect
+          x={fromPx - 1}
+          y={0}
+          width={toPx - fromPx + 2}
+          height={plot.bottom}
+          fill={colors.ink}
+          opacity={0.07}
+        />
+      )}
+    </>
+  );
+}
+
+function ReferenceLines({ plot: { left, right, y } }) {
   const colors = useColors();
   const across = milliHz => ({ x1: left, x2: right, y1: y.at(milliHz), y2: y.at(milliHz) });
   return (
     <>
       {NORMAL_MILLIHZ.map(milliHz => (
-        <Line
-          key={milliHz}
-          {...across(milliHz)}
-          stroke={colors.alert}
-          strokeOpacity={0.7}
-          strokeDasharray="4 3"
-        />
+        <Line key={milliHz} {...across(milliHz)} stroke={colors.normal} />
       ))}
-      {/* Two inks, so that it shows on bare paper and on a dense trace alike. */}
-      <Line {...across(NOMINAL_MILLIHZ)} stroke={colors.panel} />
       <Line {...across(NOMINAL_MILLIHZ)} stroke={colors.ink} strokeDasharray="4 3" />
     </>
   );
 }
 
-/** The trace, changing ink where it leaves the Normal band. */
-export function BandedTrace({ plot, columns, widthPx }) {
-  const colors = useColors();
+/** The trace, changing ink where it leaves the Normal band. `inks` gives a colour for each status. */
+export function BandedTrace({ plot, columns, inks, widthPx }) {
   const id = `bands${useId().replace(/\W/g, '')}`;
   // No two stops share an offset, so their order cannot be changed by sorting.
   const stops = bandsInView(plot).flatMap(({ status, topPx, bottomPx }) =>
-    [topPx + 0.01, bottomPx].map(px => ({
-      offset: px / plot.bottom,
-      color: colors[status === 'normal' ? 'pen' : status],
-    })),
+    [topPx + 0.01, bottomPx].map(px => ({ offset: px / plot.bottom, color: inks[status] })),
   );
   return (
     <>
@@ -83,6 +99,35 @@ export function BandedTrace({ plot, columns, widthPx }) {
         </LinearGradient>
       </Defs>
       <Trace columns={columns} x={plot.x} y={plot.y} color={`url(#${id})`} widthPx={widthPx} />
+    </>
+  );
+}
+
+/** The trace and the three lines. A dot tips whatever leaves Normal, or every reading where each has a column. */
+export function FrequencyMarks({ plot, columns }) {
+  const colors = useColors();
+  const isEveryReading = columns.columnMs === columns.stepMs;
+  const inks =
+    columns.columnMs > SLAB_COLUMN_MS ? { ...colors.trace, normal: colors.normalSlab } : colors.trace;
+  const dots = dotsByBand(columns, plot.x, plot.y, milliHz => {
+    const status = frequencyStatus(milliHz);
+    return isEveryReading || status !== 'normal' ? status : null;
+  });
+  // A pen as wide as a column leaves no stripes between neighbours.
+  const widthPx = isEveryReading ? 1.25 : Math.max(1, columns.columnMs * plot.x.slope);
+  return (
+    <>
+      <BandedTrace plot={plot} columns={columns} inks={inks} widthPx={widthPx} />
+      <ReferenceLines plot={plot} />
+      {Object.entries(dots).map(([status, path]) => (
+        <Pen
+          key={status}
+          testID={`dots-${status}`}
+          path={path}
+          color={inks[status]}
+          widthPx={isEveryReading ? 3 : 4}
+        />
+      ))}
     </>
   );
 }

@@ -1,14 +1,16 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { linearScale } from '../../utils/chart/scale';
 import { timeTicks } from '../../utils/chart/timeTicks';
 import { placeValueTicks } from '../../utils/chart/valueAxis';
+import { DAY_MS } from '../../utils/time';
 import { Text, useTypeStyle } from '../Text';
 import { SPACE, useColors } from '../theme';
 import { Hatching } from './Hatching';
 
-const TIME_LABEL_CHARACTERS = 6;
+/** "16:40" on a range of a day or two, else "19 Sep". */
+const timeLabelCharacters = ({ fromMs, toMs }) => (toMs - fromMs <= 2 * DAY_MS ? 5 : 6);
 /** Keeps a dip that has only just happened off the frame. */
 const EDGE_PX = 6;
 const PANEL_INSETS_PX = 4 * SPACE.m + 2;
@@ -42,19 +44,20 @@ export function usePlot({ range, axis, widthPx, heightPx, padPx }) {
     const right = widthPx - 1;
     const x = linearScale([range.fromMs, range.toMs], [left + EDGE_PX, right - EDGE_PX]);
     const y = linearScale(axis.domain, [heightPx - padPx, padPx]);
-    const timeLabelPx = TIME_LABEL_CHARACTERS * characterPx;
+    const timeLabelPx = timeLabelCharacters(range) * characterPx;
     return {
       widthPx,
       left,
       right,
       bottom: heightPx,
+      padPx,
       x,
       y,
       linePx,
       characterPx,
       timeLabelPx,
       valueTicks: placeValueTicks(axis.ticks, y, linePx),
-      timeTicks: timeTicks(range, right - left - 2 * EDGE_PX, timeLabelPx + SPACE.s),
+      timeTicks: timeTicks(range, right - left - 2 * EDGE_PX, timeLabelPx + SPACE.m),
     };
   }, [range, axis, widthPx, heightPx, padPx, characterPx, linePx]);
 }
@@ -71,37 +74,22 @@ export function AxisLabel({ leftPx, topPx, widthPx, align = 'center', tone = 'mu
   );
 }
 
+const gridPath = ({ left, right, bottom, x, y, timeTicks: times, valueTicks }) =>
+  [
+    ...times.map(({ timeMs }) => `M${x.at(timeMs).toFixed(1)} 0V${bottom}`),
+    ...valueTicks.map(({ value }) => `M${left} ${y.at(value).toFixed(1)}H${right}`),
+  ].join('');
+
 /** Graph paper with its labels. `backdrop` is drawn under the grid and `children` over it; `unloaded` spans are hatched. */
 export function Plot({ plot, backdrop, unloaded = [], children }) {
   const colors = useColors();
-  const { widthPx, left, right, bottom, x, y, linePx, timeLabelPx } = plot;
+  const { widthPx, left, right, bottom, x, linePx, timeLabelPx } = plot;
   return (
     <View style={{ height: bottom + linePx + SPACE.xs }}>
       <Svg width={widthPx} height={bottom + 1} style={styles.svg}>
         {backdrop}
         {unloaded.length > 0 && <Hatching plot={plot} spans={unloaded} />}
-        {plot.timeTicks.map(({ timeMs }) => (
-          <Line
-            key={timeMs}
-            x1={x.at(timeMs)}
-            x2={x.at(timeMs)}
-            y1={0}
-            y2={bottom}
-            stroke={colors.rule}
-            strokeOpacity={0.5}
-          />
-        ))}
-        {plot.valueTicks.map(({ value }) => (
-          <Line
-            key={value}
-            x1={left}
-            x2={right}
-            y1={y.at(value)}
-            y2={y.at(value)}
-            stroke={colors.rule}
-            strokeOpacity={0.5}
-          />
-        ))}
+        <Path d={gridPath(plot)} stroke={colors.rule} strokeOpacity={0.5} />
         <Rect x={left} y={0.5} width={right - left} height={bottom} fill="none" stroke={colors.rule} />
         {children}
       </Svg>

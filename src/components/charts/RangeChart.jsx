@@ -1,33 +1,35 @@
 import { memo, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { columnWidthMs, foldColumns } from '../../utils/chart/columns';
-import { describeColumn, describeExtreme, describeRange } from '../../utils/chart/describe';
+import { describeExtreme, describeRange } from '../../utils/chart/describe';
+import { clamp } from '../../utils/chart/scale';
 import { roundAxis } from '../../utils/chart/valueAxis';
-import { useColors } from '../theme';
+import { Row } from '../layout';
+import { Text } from '../Text';
+import { SPACE, useColors } from '../theme';
 import { Extremes } from './Extremes';
 import { AxisLabel, ChartView, Plot, useAxisMetrics, useChartWidth, usePlot } from './Plot';
 import { Scrubber } from './Scrubber';
 import { Trace } from './Trace';
+
+/** The status bar, header, headline, range selector and time axis, which share the first screen with a chart. */
+const OTHER_CONTENT_PX = 350;
+const MIN_HEIGHT_PX = 180;
 
 function PlainMarks({ plot, columns }) {
   return <Trace columns={columns} x={plot.x} y={plot.y} color={useColors().pen} widthPx={1.5} />;
 }
 
 /**
- * A series over a range, with its extremes marked and a readout under the finger. `measure` says what is drawn:
- * `{name, unit, seconds?, bandName?(value), axis?(low, high), heightPx?, Backdrop?, Marks?}`.
+ * A series over a range, with its extremes marked and a readout for a touch. `measure` says what is drawn:
+ * `{name, unit, seconds?, bandName?(value), axis?(low, high), maxHeightPx?, Backdrop?, Marks?}`.
+ * `when` names the range, and a change of it clears the readout. For `peaks` and `onOpen`, see Scrubber.
  */
-export const RangeChart = memo(function RangeChart({
-  measure,
-  period,
-  series,
-  range,
-  summary,
-  unloaded,
-  todayMs,
-  emptyText,
-  testID,
-}) {
-  const { unit, heightPx = 220, Backdrop, Marks = PlainMarks } = measure;
+export const RangeChart = memo(function RangeChart(props) {
+  const { measure, when, series, range, summary, unloaded, todayMs, emptyText, peaks, onOpen, highlight } =
+    props;
+  const { unit, maxHeightPx = 220, Backdrop, Marks = PlainMarks } = measure;
+  const heightPx = clamp(useWindowDimensions().height - OTHER_CONTENT_PX, MIN_HEIGHT_PX, maxHeightPx);
   const [widthPx, onLayout] = useChartWidth();
   const low = summary?.min.value;
   const high = summary?.max.value;
@@ -37,19 +39,32 @@ export const RangeChart = memo(function RangeChart({
       (low === undefined ? { domain: [0, 1], ticks: [] } : roundAxis(low, high, unit)),
     [measure, low, high, unit],
   );
-  const plot = usePlot({ range, axis, widthPx, heightPx, padPx: useAxisMetrics().linePx + 12 });
-  const columnMs = columnWidthMs(period.lengthMs, period.lengthMs * plot.x.slope, series.stepMs);
+  const plot = usePlot({ range, axis, widthPx, heightPx, padPx: useAxisMetrics().linePx + 10 });
+  const lengthMs = range.toMs - range.fromMs;
+  const columnMs = columnWidthMs(lengthMs, lengthMs * plot.x.slope, series.stepMs);
   const columns = useMemo(() => foldColumns(series, range, columnMs), [series, range, columnMs]);
 
   return (
-    <ChartView testID={testID} summary={describeRange(measure, period, summary, todayMs)} onLayout={onLayout}>
-      <Scrubber
-        plot={plot}
-        columns={columns}
-        caption={`${unit.symbol}, UK time`}
-        readColumn={index => describeColumn(measure, series, range, columns, index, todayMs)}
-      >
-        <Plot plot={plot} unloaded={unloaded} backdrop={Backdrop && <Backdrop plot={plot} />}>
+    <ChartView
+      testID={props.testID}
+      summary={describeRange(measure, when, props, todayMs)}
+      onLayout={onLayout}
+    >
+      <Row spread style={styles.caption}>
+        {[`${unit.symbol}, UK time`, unloaded.length > 0 ? 'Hatched: not loaded' : 'Touch to read'].map(
+          words => (
+            <Text key={words} variant="status" tone="muted">
+              {words}
+            </Text>
+          ),
+        )}
+      </Row>
+      <View>
+        <Plot
+          plot={plot}
+          unloaded={unloaded}
+          backdrop={Backdrop && <Backdrop plot={plot} highlight={highlight} />}
+        >
           <Marks plot={plot} columns={columns} />
         </Plot>
         {summary ? (
@@ -60,11 +75,20 @@ export const RangeChart = memo(function RangeChart({
             describe={extreme => describeExtreme(measure, extreme, todayMs)}
           />
         ) : (
-          <AxisLabel leftPx={plot.left} topPx={heightPx / 3} widthPx={plot.right - plot.left} tone="ink">
+          <AxisLabel leftPx={plot.left} topPx={heightPx / 3.5} widthPx={plot.right - plot.left} tone="ink">
             {emptyText}
           </AxisLabel>
         )}
-      </Scrubber>
+        <Scrubber
+          key={when}
+          plot={plot}
+          chart={{ measure, series, range, columns, unloaded, todayMs }}
+          peaks={peaks}
+          onOpen={onOpen}
+        />
+      </View>
     </ChartView>
   );
 });
+
+const styles = StyleSheet.create({ caption: { marginBottom: SPACE.xs } });

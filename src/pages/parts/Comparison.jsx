@@ -21,7 +21,7 @@ function Change({ sign, text, verdict, testID }) {
   return (
     <Row testID={testID} style={styles.change}>
       <Icon name={ARROWS[sign]} size={16} tone={tone} />
-      <Text variant="chip" tone={tone} style={styles.shrink}>
+      <Text variant="badge" tone={tone} style={styles.shrink}>
         {verdict ? `${text}, ${verdict}` : text}
       </Text>
     </Row>

@@ -1,9 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { Headline } from '../../components/Headline';
+import { Later } from '../../components/Later';
 import { Panel } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { SPACE } from '../../components/theme';
 import { useClock, useServices } from '../../stores/hooks';
 import { TILES } from '../tiles';
 import { DataStatus, StorageProblem } from './DataStatus';
@@ -11,7 +15,7 @@ import { useHeadline } from './useHeadline';
 
 const Newest = memo(function Newest({ feedId, children }) {
   const { manual, schedule } = useServices();
-  const { view, latest, error, offline } = useHeadline(feedId);
+  const { headline, latest, error, offline } = useHeadline(feedId);
   const foreground = useClock(state => state.foreground);
   useFocusEffect(
     useCallback(() => {
@@ -26,8 +30,8 @@ const Newest = memo(function Newest({ feedId, children }) {
       {offline && !latest && (
         <Notice icon="cloud-off-outline" message="You are offline. Connect to load this." onRetry={retry} />
       )}
-      <Panel testID="newest">
-        {view}
+      <Panel testID="newest" style={styles.newest}>
+        <Headline headline={headline} variant={TILES[feedId].live ? 'hero' : 'figure'} />
         {children}
       </Panel>
     </>
@@ -52,7 +56,9 @@ export function DetailScreen({ feedId, aside, children }) {
   return (
     <Screen {...frame}>
       <Newest feedId={feedId}>{aside}</Newest>
-      {children}
+      <Later>{children}</Later>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ newest: { gap: 2, paddingVertical: SPACE.s } });

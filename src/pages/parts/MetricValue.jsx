@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip, StaleChip } from '../../components/Chip';
 import { Figure } from '../../components/Figure';
-import { Row } from '../../components/layout';
+import { Qualifiers } from '../../components/Headline';
 import { Text } from '../../components/Text';
 import { formatAsOf, present, savedValue } from '../../stores/conditions';
 import { FEEDS } from '../../stores/feeds';
@@ -25,15 +24,7 @@ export function MetricValue({ feedId, value, stale = false, reason }) {
           {NO_VALUE}
         </Text>
       )}
-      <Row>
-        {note && (
-          <Text variant="note" tone="muted">
-            {note}
-          </Text>
-        )}
-        {value && stale && <StaleChip />}
-        {value?.estimated && <Chip label="estimated" />}
-      </Row>
+      {note && <Qualifiers headline={{ note, estimated: value?.estimated, stale: value && stale }} />}
     </View>
   );
 }

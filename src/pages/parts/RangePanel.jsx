@@ -26,8 +26,20 @@ export function useRangeView(feedId, column) {
   return { ...useReadings(feedId, column, range), load, period, setPeriodId };
 }
 
-/** The range selector, chart and statistics for a `useRangeView`. `children` go under the chart. */
-export function RangePanel({ view, measure, title, chartTestID, children }) {
+/**
+ * The range selector, chart and statistics for a `useRangeView`. `children` go under the chart.
+ * `onOpenReadings` is for the readout, and `onOpenMoment` for the low and the high.
+ */
+export function RangePanel({
+  view,
+  measure,
+  title,
+  chartTestID,
+  peaks,
+  onOpenReadings,
+  onOpenMoment,
+  children,
+}) {
   const todayMs = useToday();
   const { period, series, range, summary } = view;
   return (
@@ -36,7 +48,9 @@ export function RangePanel({ view, measure, title, chartTestID, children }) {
       <RangeChart
         testID={chartTestID}
         measure={measure}
-        period={period}
+        when={`over the last ${period.name}`}
+        peaks={peaks}
+        onOpen={onOpenReadings}
         series={series}
         range={range}
         summary={summary}
@@ -52,6 +66,7 @@ export function RangePanel({ view, measure, title, chartTestID, children }) {
         names={measure.statisticNames ?? STATISTIC_NAMES}
         todayMs={todayMs}
         seconds={measure.seconds}
+        onOpen={onOpenMoment}
       />
     </Panel>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
 import { savedValue } from '../../stores/conditions';
@@ -23,7 +23,7 @@ function describeSaved(snapshot) {
   return flaws.length > 0 ? `Snapshot saved, with ${flaws.join(' and ')}` : 'Snapshot saved';
 }
 
-export function SaveSnapshot({ style }) {
+export function SaveSnapshot() {
   const navigation = useNavigation();
   const { refresh, snapshots, toast } = useServices();
   const [full, setFull] = useState(false);
@@ -46,7 +46,7 @@ export function SaveSnapshot({ style }) {
 
   return (
     <>
-      <Button label="Save snapshot" icon="bookmark-plus-outline" style={style} onPress={save} />
+      <IconButton captioned label="Save snapshot" icon="bookmark-plus-outline" onPress={save} />
       {full && (
         <Dialog
           title="Snapshots are full"

@@ -48,14 +48,15 @@ export function linePath(columns, xScale, yScale) {
   return { line, dots };
 }
 
-/** A path of dots for each band, at every column's low and high. */
+/** A path of dots for each band, at every column's low and high. A value whose band is null has none. */
 export function dotsByBand(columns, xScale, yScale, bandOf) {
   const paths = {};
   columns.lows.forEach((low, i) => {
     if (low === null) return;
-    const x = toPathUnits(xScale.at(columnCentreMs(columns, i)));
-    for (const value of new Set([low, columns.highs[i]])) {
+    for (const value of low === columns.highs[i] ? [low] : [low, columns.highs[i]]) {
       const band = bandOf(value);
+      if (band === null) continue;
+      const x = toPathUnits(xScale.at(columnCentreMs(columns, i)));
       paths[band] = (paths[band] ?? '') + dotPath(x, toPathUnits(yScale.at(value)));
     }
   });

@@ -1,6 +1,6 @@
 import { formatNumber } from '../formatNumber';
-import { NOMINAL_MILLIHZ, NORMAL_MILLIHZ } from '../frequency';
-import { ceilTo, floorTo } from '../time';
+import { frequencyStatus, NOMINAL_MILLIHZ, NORMAL_MILLIHZ } from '../frequency';
+import { ceilTo, floorTo, stepsIn } from '../time';
 
 // An axis is `{domain: [low, high], ticks: [{value, label, reference?}]}` in stored numbers.
 
@@ -18,20 +18,31 @@ export function roundAxis(low, high, unit) {
 }
 
 const REFERENCES = [NORMAL_MILLIHZ[0], NOMINAL_MILLIHZ, NORMAL_MILLIHZ[1]];
-const OUTER_STEP_MILLIHZ = 500;
+const FINE_STEP_MILLIHZ = 100;
+const COARSE_STEP_MILLIHZ = 500;
 
 /** Always holds the Normal band, and widens to the data. */
-export function frequencyAxis(lowMilliHz = NOMINAL_MILLIHZ, highMilliHz = NOMINAL_MILLIHZ) {
-  const domain = [Math.min(lowMilliHz, NORMAL_MILLIHZ[0]), Math.max(highMilliHz, NORMAL_MILLIHZ[1])];
-  const values = new Set(REFERENCES);
-  for (let value = ceilTo(domain[0], OUTER_STEP_MILLIHZ); value <= domain[1]; value += OUTER_STEP_MILLIHZ) {
-    values.add(value);
-  }
-  const ticks = [...values].map(value => ({
-    value,
-    label: formatNumber(value / 1000, 1),
-    reference: REFERENCES.includes(value),
-  }));
+export const frequencyDomain = (lowMilliHz = NOMINAL_MILLIHZ, highMilliHz = NOMINAL_MILLIHZ) => [
+  Math.min(lowMilliHz, NORMAL_MILLIHZ[0]),
+  Math.max(highMilliHz, NORMAL_MILLIHZ[1]),
+];
+
+/** Ends on a labelled tenth of a hertz. Where labels would collide, the ticks that come first win. */
+export function frequencyAxis(lowMilliHz, highMilliHz) {
+  const [low, high] = frequencyDomain(lowMilliHz, highMilliHz);
+  const domain = [floorTo(low, FINE_STEP_MILLIHZ), ceilTo(high, FINE_STEP_MILLIHZ)];
+  const outside = step =>
+    stepsIn({ fromMs: domain[0], toMs: domain[1] }, step).filter(
+      value => frequencyStatus(value) !== 'normal',
+    );
+  const fine = domain[1] - domain[0] <= 2 * COARSE_STEP_MILLIHZ ? outside(FINE_STEP_MILLIHZ) : [];
+  const ticks = [...new Set([...REFERENCES, ...domain, ...outside(COARSE_STEP_MILLIHZ), ...fine])].map(
+    value => ({
+      value,
+      label: formatNumber(value / 1000, 1),
+      reference: REFERENCES.includes(value),
+    }),
+  );
   return { domain, ticks };
 }
 

@@ -1,14 +1,19 @@
 import { fixedGrid } from '../src/api/standIn/fixedGrid';
+import { withPartner } from '../src/stores/feeds';
 import { HOUR_MS } from '../src/utils/time';
 import { createFakeProviders } from './fakeProviders';
-import stored from './format-1.json';
+import format1 from './format-1.json';
+import format2 from './format-2.json';
 import { createMemoryStorage } from './memoryStorage';
 import { lastMs, openStores, withFakeClock } from './openStores';
 
 withFakeClock();
 
-// format-1.json is storage as version 1.0 wrote it, from sample data. Never regenerate it: every later version must open it.
-test('data stored in format 1 opens whole', async () => {
+// Each file is storage as a release wrote it, from sample data. Never regenerate one: every later version must open it.
+test.each([
+  [1, format1],
+  [2, format2],
+])('data stored in format %i opens whole', async (_, stored) => {
   const app = await openStores({ storage: createMemoryStorage(stored), connected: false });
 
   const settings = app.settings.store.getState();
@@ -57,16 +62,16 @@ test('data stored in format 1 opens whole', async () => {
     ['gas', 'gwh', 9000],
   ];
   for (const [feedId, column, lowest] of expected) {
-    await app.cache.read(feedId, day);
+    for (const id of withPartner(feedId)) await app.cache.read(id, day);
     expect(app.summary(feedId, column, day).min.value).toBe(lowest);
     expect(app.cache.statusOf(feedId).latest).not.toBeNull();
   }
 });
 
 test('a hole that format 1 had settled heals, and its generation follows NESO again', async () => {
-  const today = JSON.parse(stored['cache/frequency/2026-10-14']);
+  const today = JSON.parse(format1['cache/frequency/2026-10-14']);
   const settled = { ...today, fetched: [[today.startMs, today.fetched[0][1]]] };
-  const storage = createMemoryStorage({ ...stored, 'cache/frequency/2026-10-14': JSON.stringify(settled) });
+  const storage = createMemoryStorage({ ...format1, 'cache/frequency/2026-10-14': JSON.stringify(settled) });
   const providers = createFakeProviders({
     grid: { ...fixedGrid, mix: () => ({ ...fixedGrid.mix(), solar: 2500 }) },
   });

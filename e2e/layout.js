@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { FEED_IDS } from '../src/stores/feeds';
+import { scenario } from './scenario';
+
+const SMALL = { width: 320, height: 568 };
+
+const tileBoxes = phone => Promise.all(FEED_IDS.map(id => phone.byId(`tile-${id}`).boundingBox()));
+const bottomOf = ({ y, height }) => y + height;
+
+scenario('all seven tiles are on the first screen, and frequency is the largest', {}, async phone => {
+  const boxes = await tileBoxes(phone);
+  assert.ok(bottomOf(boxes.at(-1)) <= (await phone.byId('tab-dashboard').boundingBox()).y);
+  const heights = boxes.map(({ height }) => height);
+  assert.equal(FEED_IDS[heights.indexOf(heights.reduce((a, b) => Math.max(a, b)))], 'frequency');
+});
+
+for (const size of [{ width: 390 }, SMALL]) {
+  scenario(
+    `at ${size.width} px no tile moves as data lands, feeds fail or the banner comes and goes`,
+    { ...size, installed: false },
+    async (phone, page) => {
+      const providers = /elexon|carbonintensity|neso|gasday/;
+      const answer = Promise.withResolvers();
+      await page.route(providers, route => answer.promise.then(() => route.fallback()));
+      await phone.byText('I understand').tap();
+      await phone.byText('Loading…').waitFor();
+      const boxes = await tileBoxes(phone);
+      answer.resolve();
+      await phone.loaded();
+      assert.deepEqual(await tileBoxes(phone), boxes, 'landed');
+
+      const failing = { status: 500, headers: { 'access-control-allow-origin': '*' } };
+      for (const [reply, words, count] of [
+        [route => route.abort(), /^Showing data from/, 1],
+        [route => route.fulfill(failing), /^Unavailable/, 6],
+      ]) {
+        await page.route(providers, reply);
+        await page.reload();
+        await page
+          .getByText(words)
+          .nth(count - 1)
+          .waitFor();
+        assert.deepEqual(await tileBoxes(phone), boxes, String(words));
+      }
+    },
+  );
+}
+
+scenario('a double tap on "I understand" opens the dashboard', { installed: false }, async (phone, page) => {
+  const { x, y, width, height } = await phone.byText('I understand').boundingBox();
+  for (let tap = 0; tap < 2; tap++) await page.touchscreen.tap(x + width - 1, y + height - 1);
+  await phone.loaded();
+  assert.equal(await phone.byId('tab-dashboard').getAttribute('aria-selected'), 'true');
+  assert.equal(await page.getByLabel('Back').count(), 0);
+});
+
+scenario('the whole frequency chart is on a small phone’s first screen', SMALL, async phone => {
+  await phone.byId('tile-frequency').tap();
+  await phone.byId('mark-min').waitFor();
+  assert.ok(bottomOf(await phone.byId('chart').boundingBox()) <= SMALL.height);
+});
+
+scenario('Compare’s headings stay in view', SMALL, async phone => {
+  await phone.byId('tab-compare').tap();
+  await phone.byId('compare-gas').scrollIntoViewIfNeeded();
+  assert.ok((await phone.byId('compare-demand').boundingBox()).y < 0);
+  assert.ok((await phone.byText('Now').boundingBox()).y >= (await phone.byId('page').boundingBox()).y);
+});
+
+/** Runs in the page: visible words that leave the screen or their box, or that break across lines. */
+function clippedWords() {
+  const found = [];
+  const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    const element = node.parentElement;
+    if (element.closest('[aria-hidden=true]') || !element.checkVisibility()) continue;
+    for (const word of node.data.matchAll(/[\w.,:]+/g)) {
+      const range = new Range();
+      range.setStart(node, word.index);
+      range.setEnd(node, word.index + word[0].length);
+      const boxes = [...range.getClientRects()].filter(box => box.width > 0);
+      const panel = element.parentElement.getBoundingClientRect();
+      // The last time label may hang into its panel's padding.
+      const limit = Math.min(innerWidth, panel.right + 9);
+      if (boxes.length > 1 || boxes.some(box => box.left < 0 || box.right > limit)) found.push(word[0]);
+    }
+  }
+  return found;
+}
+
+for (const textScale of [1, 2]) {
+  scenario(
+    `nothing clips at 320 px and ${100 * textScale}% text`,
+    { ...SMALL, textScale },
+    async (phone, page) => {
+      async function check(where) {
+        await phone.loaded();
+        assert.deepEqual(await page.evaluate(clippedWords), [], where);
+      }
+      async function checkExcursions() {
+        await phone.byId('range-30d').tap();
+        await page.getByLabel('Show all').tap();
+        await phone.byId('all-excursions').waitFor();
+        await check('all excursions');
+        await phone.byId('all-excursions').getByTestId('excursion').first().tap();
+        await phone.byId('chart-touch').tap();
+        await check('close-up');
+        await phone.back();
+        await phone.back();
+        await phone.byId('chart-touch').tap();
+      }
+      await check('dashboard');
+      for (const id of FEED_IDS) {
+        await phone.byId(`tile-${id}`).tap();
+        await phone.byId(id === 'interconnectors' ? 'net-flow' : 'chart').waitFor();
+        if (id === 'frequency') await checkExcursions();
+        await check(id);
+        await phone.back();
+      }
+      await phone.byText('Save snapshot').tap();
+      for (const tab of ['compare', 'settings', 'snapshots']) {
+        await phone.byId(`tab-${tab}`).tap();
+        await check(tab);
+      }
+      await phone.byId('snapshot-row').tap();
+      await phone.byId('saved-gas').waitFor();
+      await check('snapshot');
+    },
+  );
+}

@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { scenario } from './scenario';
+import { touch } from './touch';
+
+const testIDs = locator => locator.evaluateAll(nodes => nodes.map(node => node.dataset.testid));
+
+scenario(
+  'long-press renames, swipe deletes, undo restores, and all of it survives a reload',
+  {},
+  async (phone, page) => {
+    await phone.byText('Save snapshot').tap();
+    await phone.byText('Snapshot saved').waitFor();
+    await phone.byId('tab-snapshots').tap();
+
+    const pressing = await touch(phone, phone.byId('snapshot-row'));
+    await page.getByLabel('Label').waitFor();
+    await pressing.lift();
+    await page.getByLabel('Label').fill('Windy night');
+    await phone.byText('Save').tap();
+    await page.getByLabel('Label').waitFor({ state: 'hidden' });
+
+    const swiping = await touch(phone, phone.byId('snapshot-row'), 0.9);
+    await swiping.move(-240, 0);
+    await swiping.lift();
+    await phone.byText('Save a snapshot from the dashboard to compare later').waitFor();
+    await phone.byText('Undo').tap();
+    await phone.byText('Windy night').waitFor();
+
+    await page.reload();
+    await phone.byId('tab-snapshots').tap();
+    assert.match(await phone.byId('snapshot-row').innerText(), /^Windy night\s+14 Oct 2026, 18:0\d/);
+  },
+);
+
+scenario(
+  'dragging reorders the tiles, a switch hides one, and both survive a reload',
+  {},
+  async (phone, page) => {
+    await phone.byId('tab-settings').tap();
+    // The rows become draggable a moment after they show.
+    await page
+      .locator(
+        '[style*="touch-action"] [data-testid=drag-gas], [style*="touch-action"][data-testid=drag-gas]',
+      )
+      .waitFor();
+    await page.getByLabel('Show Wholesale price').tap();
+    const [top, bottom] = await Promise.all(
+      ['drag-demand', 'drag-gas'].map(id => phone.byId(id).boundingBox()),
+    );
+    const finger = await touch(phone, phone.byId('drag-gas'));
+    await finger.hold(400);
+    await finger.move(0, top.y - bottom.y - 10);
+    await finger.hold(400);
+    await finger.lift();
+    await page.getByLabel('Reorder Gas storage, 1 of 7').waitFor();
+    await phone.byId('tab-dashboard').tap();
+    await phone.byId('tile-gas').waitFor();
+
+    await page.reload();
+    await phone.byId('tile-gas').waitFor();
+    assert.deepEqual(
+      await testIDs(page.getByTestId(/^tile-/)),
+      ['gas', 'demand', 'frequency', 'carbon', 'generation', 'interconnectors'].map(id => `tile-${id}`),
+    );
+  },
+);

@@ -1,0 +1,117 @@
+import { screen, within } from '@testing-library/react-native';
+import { openApp, openTile, press, pressOn, tap, textOf, wait } from '../../test/openApp';
+import { TEATIME_MS, withFakeClock } from '../../test/openStores';
+import { FREQUENCY_STEP_MS } from '../utils/frequency';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time';
+
+withFakeClock();
+
+const TRIP = [49.7, 49.3, 49.45, 49.6, 49.85, 49.78];
+
+/** 50 Hz, but for each `[hoursAgo, readings]`. */
+function gridWith(...events) {
+  const byTime = new Map(
+    events.flatMap(([hoursAgo, readings]) =>
+      readings.map((hz, i) => [TEATIME_MS - hoursAgo * HOUR_MS + i * FREQUENCY_STEP_MS, hz]),
+    ),
+  );
+  return { frequencyHz: timeMs => byTime.get(timeMs) ?? 50 };
+}
+
+async function openDetail(...events) {
+  const app = await openApp({ grid: gridWith(...events) });
+  await openTile('frequency');
+  return app;
+}
+
+const rows = () => screen.queryAllByTestId('excursion');
+const extremes = () => rows().map(row => textOf(row).split(' ')[0]);
+
+test('a row gives its extreme, time, length and worst status, and the bands add up to the rows', async () => {
+  await openDetail([2, TRIP], [1, [50.21, 50.25]]);
+  expect(textOf('excursion-count')).toBe('2 times outside Normal');
+  expect(rows().map(row => textOf(row))).toEqual([
+    '49.300 Hz Abnormal 1 min 15 s 16:00:45 below 49.8',
+    '50.250 Hz Alert 30 s 17:00:45 above 50.2',
+  ]);
+  expect(rows()[0]).toHaveAccessibleName(
+    'Abnormal: reached 49.300 Hz at 16:00:45, and spent 1 min 15 s below 49.8.',
+  );
+  const seconds = ['low', 'high', 'abnormal'].map(band => /(\d+) s /.exec(textOf(`band-${band}`))[1]);
+  expect(seconds).toEqual(['45', '30', '30']);
+});
+
+test('five show, worst or latest first, and the rest on request', async () => {
+  await openDetail(...[49.75, 49.71, 50.4, 49.79, 49.65, 50.22, 49.1].map((hz, i) => [i + 1, [hz]]));
+  expect(extremes()).toEqual(['49.100', '50.400', '49.650', '49.710', '49.750']);
+  await press('Latest first');
+  expect(extremes()).toEqual(['49.750', '49.710', '50.400', '49.790', '49.650']);
+  await press('Show all 7');
+  expect(extremes().slice(4)).toEqual(['49.650', '50.220', '49.100']);
+});
+
+test('"None" says when it covers only the part loaded, and the rest counts once it lands', async () => {
+  const app = await openDetail([50, TRIP]);
+  expect(textOf('excursion-count')).toBe('None Every reading was Normal');
+  await app.setConnected(false);
+  await tap('range-7d');
+  expect(textOf('excursion-count')).toBe('None Every reading was Normal, in the part loaded');
+  await app.setConnected(true);
+  await wait(MINUTE_MS);
+  expect(textOf('excursion-count')).toBe('1 time outside Normal');
+});
+
+test('one that holds the newest reading is ongoing, until that is stale or frequency recovers', async () => {
+  const app = await openDetail([0, new Array(30).fill(49.7)]);
+  expect(textOf(rows()[0])).toBe('49.700 Hz Alert 15 s 18:00:30 below 49.8, ongoing');
+  await app.setConnected(false);
+  await wait(6 * MINUTE_MS);
+  expect(textOf(rows()[0])).toMatch(/15 s .* 49\.8$/);
+  await app.setConnected(true);
+  await pressOn(rows()[0]);
+  expect(textOf('close-up')).toMatch(/ongoing.*Time outside Normal 6 min 15 s/);
+  await wait(5 * MINUTE_MS);
+  expect(textOf('close-up')).toMatch(/This excursion Left.*Time outside Normal 7 min 30 s/);
+});
+
+test('the close-up draws every reading, gives the figures and steps, offline; Back keeps the range', async () => {
+  const app = await openDetail([50, [50.3]], [2, TRIP], [1, [49.79]]);
+  await tap('range-7d');
+  await app.setConnected(false);
+  await app.restart();
+  await openTile('frequency');
+  await tap('range-7d');
+  await pressOn(rows()[0]);
+
+  const dots = within(screen.getByTestId('close-up')).getAllByTestId(/^dots-/);
+  expect(dots.flatMap(({ props }) => props.d.match(/M/g))).toHaveLength(121);
+  expect(textOf('close-up')).toMatch(/49\.8 50\.0 50\.2.*2 of 3 in 7 d/);
+  expect(textOf('close-up')).toContain(
+    'Left Normal 16:00:30 Lowest reading 16:00:45 49.300 Hz Last reading outside 16:01:45 ' +
+      'Time outside Normal 1 min 15 s Time Abnormal 30 s',
+  );
+  await press('Next excursion');
+  expect(textOf('close-up')).toMatch(/^49\.790 Hz.*3 of 3.*Time Abnormal None$/);
+  expect(screen.getByLabelText('Next excursion')).toBeDisabled();
+  await press('Previous excursion');
+  await press('Previous excursion');
+  expect(textOf('close-up')).toMatch(/^50\.300 Hz Alert 12 Oct 2026, 16:00:30.*Highest reading/);
+  await press('Back');
+  expect(screen.getByTestId('chart')).toHaveAccessibleName(/last 7 days/);
+});
+
+test('the highest reading opens a close-up even when it is Normal', async () => {
+  await openDetail([3, [50.1]], [2, TRIP]);
+  await tap('stat-max');
+  expect(textOf('close-up')).toMatch(/^50\.100 Hz Normal 14 Oct 2026, 15:00:30.*No excursion/);
+  await press('Next excursion');
+  expect(textOf('close-up')).toMatch(/^49\.300 Hz/);
+});
+
+test('a row counts only the range, and its close-up shows the whole excursion', async () => {
+  await openDetail([(DAY_MS + 30 * MINUTE_MS) / HOUR_MS, new Array(160).fill(49.7)]);
+  expect(textOf(rows()[0])).toContain('9 min 45 s');
+  await pressOn(rows()[0]);
+  await wait(MINUTE_MS);
+  expect(textOf('close-up')).toMatch(/Left Normal 13 Oct, 17:30:30.*Time outside Normal 40 min/);
+});

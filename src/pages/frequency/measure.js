@@ -1,0 +1,17 @@
+import { FrequencyBackdrop, FrequencyMarks } from '../../components/charts/FrequencyMarks';
+import { frequencyAxis } from '../../utils/chart/valueAxis';
+import { frequencyStatus, STATUS_NAMES } from '../../utils/frequency';
+import { HERTZ } from '../../utils/units';
+
+/** For the range chart and the close-up alike (see components/charts/RangeChart.jsx). */
+export const FREQUENCY_MEASURE = {
+  name: 'Frequency',
+  unit: HERTZ,
+  seconds: true,
+  maxHeightPx: 280,
+  statisticNames: ['Lowest reading', 'Highest reading', 'Mean'],
+  bandName: milliHz => STATUS_NAMES[frequencyStatus(milliHz)],
+  axis: frequencyAxis,
+  Backdrop: FrequencyBackdrop,
+  Marks: FrequencyMarks,
+};

@@ -1,0 +1,106 @@
+import { FREQUENCY_STEP_MS, frequencyStatus, NOMINAL_MILLIHZ, STATUTORY_MILLIHZ } from './frequency';
+import { MINUTE_MS, SECOND_MS } from './time';
+
+/**
+ * An excursion is the readings outside Normal on one side, each at most five minutes after the last:
+ * `{side, firstMs, lastMs, extreme: {value, timeMs}, outsideSeconds, abnormalSeconds}`. `side` is 'low' or 'high'.
+ */
+
+const JOIN_MS = 5 * MINUTE_MS;
+const READING_SECONDS = FREQUENCY_STEP_MS / SECOND_MS;
+const CLOSE_UP_MS = 15 * MINUTE_MS;
+/** Shows how a long excursion began and ended. */
+const CLOSE_UP_MARGIN_MS = 2 * MINUTE_MS;
+
+export const sideOf = milliHz => (milliHz < NOMINAL_MILLIHZ ? 'low' : 'high');
+
+const depthOf = ({ value }) => Math.abs(value - NOMINAL_MILLIHZ);
+
+/** The reading further from 50 Hz, the earlier on a tie. */
+export const furthest = (a, b) => ((depthOf(b) - depthOf(a) || a.timeMs - b.timeMs) > 0 ? b : a);
+
+export const worstStatus = excursion => frequencyStatus(excursion.extreme.value);
+
+function excursionsOfChunk({ startMs, values, slots }) {
+  const found = [];
+  const open = { low: null, high: null };
+  for (const slot of slots) {
+    const value = values[slot];
+    const timeMs = startMs + slot * FREQUENCY_STEP_MS;
+    const side = sideOf(value);
+    let excursion = open[side];
+    if (excursion === null || timeMs - excursion.lastMs > JOIN_MS) {
+      const extreme = { value, timeMs };
+      excursion = { side, firstMs: timeMs, lastMs: timeMs, extreme, outsideSeconds: 0, abnormalSeconds: 0 };
+      open[side] = excursion;
+      found.push(excursion);
+    } else if (side === 'low' ? value < excursion.extreme.value : value > excursion.extreme.value) {
+      excursion.extreme = { value, timeMs };
+    }
+    excursion.lastMs = timeMs;
+    excursion.outsideSeconds += READING_SECONDS;
+    if (value < STATUTORY_MILLIHZ[0] || value > STATUTORY_MILLIHZ[1])
+      excursion.abnormalSeconds += READING_SECONDS;
+  }
+  return found;
+}
+
+const joined = (earlier, later) => ({
+  ...earlier,
+  lastMs: later.lastMs,
+  extreme: furthest(earlier.extreme, later.extreme),
+  outsideSeconds: earlier.outsideSeconds + later.outsideSeconds,
+  abnormalSeconds: earlier.abnormalSeconds + later.abnormalSeconds,
+});
+
+const bySlots = new WeakMap();
+
+/** In order of their start, from the summary (statistics.js) of a series whose `usual` band is Normal. */
+export function findExcursions(summary) {
+  const all = [];
+  const lastIndex = { low: -1, high: -1 };
+  for (const chunk of summary?.unusual ?? []) {
+    if (!bySlots.has(chunk.slots)) bySlots.set(chunk.slots, excursionsOfChunk(chunk));
+    for (const excursion of bySlots.get(chunk.slots)) {
+      const index = lastIndex[excursion.side];
+      if (index >= 0 && excursion.firstMs - all[index].lastMs <= JOIN_MS)
+        all[index] = joined(all[index], excursion);
+      else lastIndex[excursion.side] = all.push(excursion) - 1;
+    }
+  }
+  return all;
+}
+
+const ORDERS = {
+  worst: (a, b) => depthOf(b.extreme) - depthOf(a.extreme) || a.extreme.timeMs - b.extreme.timeMs,
+  latest: (a, b) => b.lastMs - a.lastMs,
+};
+
+/** `order` is 'worst' or 'latest'. */
+export const sortExcursions = (excursions, order) => [...excursions].sort(ORDERS[order]);
+
+/** Seconds in each band, as its readings × 15 s. */
+export function secondsByBand(readingCount, excursions) {
+  const seconds = { normal: readingCount * READING_SECONDS, low: 0, high: 0, abnormal: 0 };
+  for (const { side, outsideSeconds, abnormalSeconds } of excursions) {
+    seconds.normal -= outsideSeconds;
+    seconds[side] += outsideSeconds - abnormalSeconds;
+    seconds.abnormal += abnormalSeconds;
+  }
+  return seconds;
+}
+
+/** The excursion that spans a moment. Where a low and a high one both do, it is the one on the reading's side. */
+export function excursionAt(excursions, { timeMs, value }) {
+  const spanning = excursions.filter(({ firstMs, lastMs }) => firstMs <= timeMs && timeMs <= lastMs);
+  return spanning.find(({ side }) => side === sideOf(value)) ?? spanning[0] ?? null;
+}
+
+/** Either side of a moment, widened to hold its excursion, and never past `endMs`. */
+export const closeUpRange = (timeMs, excursion, endMs) => ({
+  fromMs: Math.min(timeMs - CLOSE_UP_MS, (excursion?.firstMs ?? timeMs) - CLOSE_UP_MARGIN_MS),
+  toMs: Math.min(
+    Math.max(timeMs + CLOSE_UP_MS, (excursion?.lastMs ?? timeMs) + CLOSE_UP_MARGIN_MS),
+    Math.max(endMs, timeMs),
+  ),
+});
