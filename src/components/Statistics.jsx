@@ -8,7 +8,7 @@ import { Text, useTypeStyle } from './Text';
 import { SPACE, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-/** "16 Oct, 16:53:45" in ems. Narrower than this, the three stack. */
+/** "16 Oct, 16:53:45" in ems. A column with less room than this wraps. */
 const COLUMN_EMS = 7.3;
 
 const Statistic = memo(function Statistic({ testID, name, value, timeMs, unit, todayMs, seconds, onOpen }) {
@@ -58,7 +58,7 @@ const useStyles = themedStyles(colors => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: SPACE.s,
+    gap: SPACE.s,
     paddingTop: SPACE.s,
     borderTopWidth: 1,
     borderTopColor: colors.grid,

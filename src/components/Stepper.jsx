@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { SPACE } from './theme';
 import { Touchable } from './Touchable';
 
 function Step({ label, what, icon, onPress, style }) {
@@ -35,7 +36,7 @@ export function Stepper({ what, position, onPrevious, onNext }) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  step: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', minWidth: 88 },
+  step: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', minWidth: 80 },
   reversed: { flexDirection: 'row-reverse' },
-  position: { flex: 1, textAlign: 'center' },
+  position: { flex: 1, textAlign: 'center', marginHorizontal: SPACE.xs },
 });

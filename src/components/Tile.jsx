@@ -4,13 +4,15 @@ import { HeadlineFigure, Meaning, Qualifiers } from './Headline';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
-import { SPACE, themedStyles, useColors } from './theme';
+import { SPACE, themedStyles, useColors, useTextScale } from './theme';
 import { Touchable } from './Touchable';
 
 // A tile opens its detail and is read out as `sentence`. With `error` it is grey and its message retries.
 // Loading, current, stale or failed, it keeps its height, so that nothing moves under a finger.
 
 const UNAVAILABLE = 'Unavailable – tap to retry';
+/** With less room than this beside the failure's message, the value goes under it. */
+const VALUE_PX = 124;
 
 function Title({ title, icon, loading }) {
   const styles = useStyles();
@@ -47,6 +49,7 @@ function Retry({ title, error, onRetry, style, before, after }) {
 /** Two lines, over any `children`. */
 export function RowTile({ testID, headline, sentence, onOpen, children, ...state }) {
   const styles = useStyles();
+  const flexBasis = VALUE_PX * useTextScale();
   const figure = <HeadlineFigure headline={headline} variant="row" />;
   const picture = children && <View style={styles.picture}>{children}</View>;
   if (state.error) {
@@ -62,7 +65,11 @@ export function RowTile({ testID, headline, sentence, onOpen, children, ...state
               </View>
             }
           />
-          <Touchable aria-label={sentence} style={[styles.body, styles.rightHalf]} onPress={onOpen}>
+          <Touchable
+            aria-label={sentence}
+            style={[styles.body, styles.rightHalf, { flexBasis }]}
+            onPress={onOpen}
+          >
             {figure}
             <Qualifiers headline={headline} style={styles.toRight} />
           </Touchable>

@@ -3,6 +3,7 @@ import { Panel, TableRow } from '../components/layout';
 import { MixTable } from '../components/MixTable';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
+import { useTextScale } from '../components/theme';
 import { FEED_IDS, FEEDS } from '../stores/feeds';
 import { useSnapshots } from '../stores/hooks';
 import { NO_VALUE } from '../utils/formatNumber';
@@ -10,15 +11,19 @@ import { formatDateTime } from '../utils/formatTime';
 import { parseInstant } from '../utils/isoTime';
 import { SavedValue } from './parts/MetricValue';
 
+/** Past this text size a name no longer fits half the row, so its value goes under it. */
+const STACKING_SCALE = 1.15;
+
 function Contents({ snapshot }) {
   const savedMs = parseInstant(snapshot.createdAt);
+  const stacked = useTextScale() > STACKING_SCALE;
   return (
     <>
       {snapshot.label !== null && <Text variant="stat">{snapshot.label}</Text>}
       <Panel title={`Saved ${formatDateTime(savedMs)}`}>
         {FEED_IDS.map(id => (
           <TableRow key={id} testID={`saved-${id}`}>
-            <Text variant="cell" style={styles.name}>
+            <Text variant="cell" style={stacked ? styles.wholeRow : styles.name}>
               {FEEDS[id].metric.name}
             </Text>
             <SavedValue feedId={id} snapshot={snapshot} />
@@ -45,4 +50,4 @@ export function SnapshotDetail({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1, alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ name: { flex: 1, alignSelf: 'flex-start' }, wholeRow: { width: '100%' } });

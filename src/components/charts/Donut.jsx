@@ -46,7 +46,8 @@ function Ring({ shares, sizePx, muted }) {
 export const Donut = memo(function Donut({ mix, compact = false, muted = false }) {
   const colors = useColors();
   const variant = compact ? 'note' : 'small';
-  const entryPx = ENTRY_EMS * useTypeStyle(variant).fontSize;
+  const { fontSize } = useTypeStyle(variant);
+  const entryPx = ENTRY_EMS * fontSize;
   const shares = mix && sharesPct(mix);
   const tone = muted || !mix ? 'muted' : 'ink';
   return (
@@ -54,7 +55,7 @@ export const Donut = memo(function Donut({ mix, compact = false, muted = false }
       <Ring shares={shares} sizePx={compact ? 48 : 124} muted={muted} />
       <View style={[styles.legend, compact && styles.columns, { flexBasis: entryPx }]}>
         {SOURCES.map(({ id, name }) => (
-          <View key={id} style={[styles.entry, compact && { width: entryPx }]}>
+          <View key={id} style={[styles.entry, { gap: fontSize / 4 }, compact && { width: entryPx }]}>
             <Swatch color={colors.sources[id]} small={compact} />
             <Text variant={variant} tone={compact ? 'muted' : tone} style={!compact && styles.name}>
               {name}
@@ -74,6 +75,6 @@ const styles = StyleSheet.create({
   roomy: { columnGap: SPACE.l, paddingTop: SPACE.xs },
   legend: { flexGrow: 1, flexShrink: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  entry: { flexDirection: 'row', alignItems: 'center' },
   name: { flexGrow: 1, marginLeft: SPACE.xs },
 });
