@@ -186,7 +186,7 @@ test('only the four providers are contacted, and no request depends on anything 
   for (const { credentials, headers } of requests)
     expect([credentials, headers['User-Agent'], headers['Cache-Control']]).toEqual([
       'omit',
-      'GridTrace/1.0',
+      'GridTrace/1.1',
       'no-cache',
     ]);
 });
