@@ -86,6 +86,15 @@ describe('against a naive loop over the readings', () => {
   });
 });
 
+test('an empty slot is never taken for zero, on either side of it', () => {
+  const values = [-5, null, -3, 4, null, 2, null, 0, 1, null, null, null];
+  const series = { stepMs: 1, chunks: [{ startMs: 0, values }] };
+  expect(foldColumns(series, { fromMs: 0, toMs: 11 }, 3)).toMatchObject({
+    lows: [-5, 2, 0, null],
+    highs: [-3, 4, 1, null],
+  });
+});
+
 describe('paths', () => {
   const pathOf = (lows, highs = lows) =>
     linePath({ startMs: 0, columnMs: 1, stepMs: 1, lows, highs }, identity, identity);

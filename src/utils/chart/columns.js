@@ -18,16 +18,22 @@ function foldSlots(values, start, end, slotsPerColumn) {
   const highs = [];
   let i = start;
   for (let edge = floorTo(start, slotsPerColumn) + slotsPerColumn; i < end; edge += slotsPerColumn) {
-    const stop = edge < end ? edge : end;
-    let low = values[i++];
-    while (low === null && i < stop) low = values[i++];
+    const last = (edge < end ? edge : end) - 1;
+    while (values[i] === null && i < last) i++;
+    let low = values[i];
     let high = low;
-    for (; i < stop; i++) {
-      const value = values[i];
-      if (value === null) continue;
-      if (value < low) low = value;
-      else if (value > high) high = value;
+    // Two slots a turn, because looping is much of an interpreter's work. An odd one out is read twice.
+    i -= (last - i) % 2;
+    while (i < last) {
+      // An empty slot compares as zero, and `??` then discards it.
+      let value = values[++i];
+      if (low > value) low = value ?? low;
+      else if (high < value) high = value ?? high;
+      value = values[++i];
+      if (low > value) low = value ?? low;
+      else if (high < value) high = value ?? high;
     }
+    i++;
     lows.push(low);
     highs.push(high);
   }
