@@ -1,4 +1,6 @@
 const STEPS = 16;
+/** Lifting while still moving starts a fling, and Chromium spends the next tap on stopping it. */
+const REST_MS = 200;
 
 /** Puts a real finger on an element, `across` its width from 0 to 1. With `thenByY` it lands already moving. */
 export async function touch({ page, devtools }, locator, across = 0.5, { thenByY = 0 } = {}) {
@@ -11,7 +13,7 @@ export async function touch({ page, devtools }, locator, across = 0.5, { thenByY
   await Promise.all([landing, thenByY && send('touchMove', [point])]);
   return {
     hold: ms => page.waitForTimeout(ms),
-    lift: () => send('touchEnd', []),
+    lift: () => page.waitForTimeout(REST_MS).then(() => send('touchEnd', [])),
     async move(byX, byY) {
       for (let step = 0; step < STEPS; step++) {
         point.x += byX / STEPS;
