@@ -29,15 +29,17 @@ const LOOK_BACK_MS = DAY_MS;
 /** The reading at a moment, its excursion if it has one, and the period's excursions either side of it. */
 function useMoment({ periodId, timeMs }) {
   const period = rangeById(periodId);
-  const { range, series, summary } = useReadings(
-    'frequency',
-    'milliHz',
-    useRollingRange('frequency', period.lengthMs + LOOK_BACK_MS),
+  const periodRange = useRollingRange('frequency', period.lengthMs);
+  // The period rolls on, and can leave behind the moment that is still on screen.
+  const range = useMemo(
+    () => ({ ...periodRange, fromMs: Math.min(periodRange.fromMs, timeMs) - LOOK_BACK_MS }),
+    [periodRange, timeMs],
   );
+  const { series, summary } = useReadings('frequency', 'milliHz', range);
   const { excursions, peaks } = useExcursions(summary);
   const value = summarise(series, { fromMs: timeMs, toMs: timeMs })?.min.value;
   const excursion = excursionAt(excursions, { timeMs, value });
-  const inPeriod = excursions.filter(({ lastMs }) => lastMs >= range.fromMs + LOOK_BACK_MS);
+  const inPeriod = excursions.filter(({ lastMs }) => lastMs >= periodRange.fromMs);
   const startMs = excursion?.firstMs ?? timeMs;
   const place = inPeriod.indexOf(excursion) + 1;
   return {
@@ -91,7 +93,7 @@ export function CloseUp({ navigation, route }) {
           <Stepper what="excursion" position={position} onPrevious={stepTo(previous)} onNext={stepTo(next)} />
           <Coverage {...readings} load={load} />
         </Panel>
-        <ExcursionFigures excursion={excursion} todayMs={todayMs} />
+        {value !== undefined && <ExcursionFigures excursion={excursion} todayMs={todayMs} />}
       </View>
     </Screen>
   );

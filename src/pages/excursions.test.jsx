@@ -115,3 +115,18 @@ test('a row counts only the range, and its close-up shows the whole excursion', 
   await wait(MINUTE_MS);
   expect(textOf('close-up')).toMatch(/Left Normal 13 Oct, 17:30:30.*Time outside Normal 40 min/);
 });
+
+test('a close-up left open for days keeps its excursion, and gives no verdict once its readings are pruned', async () => {
+  const app = await openDetail([2, TRIP]);
+  await pressOn(rows()[0]);
+  await app.setAppState('background');
+  jest.setSystemTime(Date.now() + 3 * DAY_MS);
+  await app.setAppState('active');
+  expect(textOf('close-up')).toMatch(/^49\.300 Hz Abnormal.*Time outside Normal 1 min 15 s/);
+
+  await app.setAppState('background');
+  jest.setSystemTime(Date.now() + 40 * DAY_MS);
+  app.grid.frequencyHz = timeMs => (timeMs > TEATIME_MS ? 50 : null);
+  await app.setAppState('active');
+  expect(textOf('close-up')).toMatch(/^– .*Next$/);
+});

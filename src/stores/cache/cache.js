@@ -19,6 +19,8 @@ import { createWriter } from './writer';
 /** Keeps each spell of parsing short enough not to hold up a touch. */
 const CHUNKS_PER_READ = 8;
 
+const isExpired = (feed, startMs, nowMs) => startMs + feed.chunkMs <= nowMs - feed.keepMs;
+
 const blankState = () => ({
   status: byFeed(() => BLANK_STATUS),
   chunks: byFeed(() => ({})),
@@ -65,8 +67,9 @@ export function createCache({ storage, now }) {
   }
 
   async function readChunks(feed, range) {
-    const isUnknown = startMs => !chunksOf(feed.id)[startMs];
-    const starts = chunkStartsIn(feed, range).filter(isUnknown);
+    // Storage drops a pruned chunk later than memory does.
+    const isWanted = startMs => !chunksOf(feed.id)[startMs] && !isExpired(feed, startMs, now());
+    const starts = chunkStartsIn(feed, range).filter(isWanted);
     const found = [];
     for (let i = 0; i < starts.length; i += CHUNKS_PER_READ) {
       const batch = starts.slice(i, i + CHUNKS_PER_READ);
@@ -77,8 +80,8 @@ export function createCache({ storage, now }) {
           decodeChunk(feed, startMs, texts[chunkKey(feed.id, startMs)]) ?? blankChunk(feed, startMs),
         );
     }
-    const unknown = found.filter(chunk => isUnknown(chunk.startMs));
-    if (unknown.length > 0 && !cleared) update(feed.id, null, unknown);
+    const wanted = found.filter(chunk => isWanted(chunk.startMs));
+    if (wanted.length > 0 && !cleared) update(feed.id, null, wanted);
   }
 
   /** Brings the range's chunks into memory, each parsed once. Never rejects. */
@@ -89,7 +92,7 @@ export function createCache({ storage, now }) {
     if (prunedDayMs === floorTo(nowMs, DAY_MS)) return;
     prunedDayMs = floorTo(nowMs, DAY_MS);
     const isObsolete = ({ feedId, startMs }) =>
-      !CACHED_IDS.includes(feedId) || startMs + FEEDS[feedId].chunkMs <= nowMs - FEEDS[feedId].keepMs;
+      !CACHED_IDS.includes(feedId) || isExpired(FEEDS[feedId], startMs, nowMs);
     const chunks = byFeed(feedId =>
       Object.fromEntries(
         Object.entries(chunksOf(feedId)).filter(([, { startMs }]) => !isObsolete({ feedId, startMs })),
