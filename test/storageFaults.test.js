@@ -1,6 +1,7 @@
 import { decodeChunk } from '../src/stores/cache/format';
 import { savedValue } from '../src/stores/conditions';
 import { FEED_IDS, FEEDS } from '../src/stores/feeds';
+import { findExcursions } from '../src/utils/excursions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/utils/time';
 import { createMemoryStorage } from './memoryStorage';
 import { lastMs, openStores, pass, withFakeClock } from './openStores';
@@ -14,9 +15,10 @@ const setAside = app =>
     .filter(([key]) => key.startsWith('set-aside/'))
     .map(([, text]) => text);
 
+/** A summary's `unusual` points at whole days, whose slots outside the range may differ. */
 function dayFigures(app) {
-  const { min, max, sum, count } = app.summary('frequency', 'milliHz', lastMs(DAY_MS));
-  return { min, max, sum, count };
+  const summary = app.summary('frequency', 'milliHz', lastMs(DAY_MS));
+  return { ...summary, unusual: findExcursions(summary) };
 }
 
 async function usedApp() {

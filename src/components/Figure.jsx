@@ -5,19 +5,12 @@ import { SPACE } from './theme';
 const UNIT_VARIANTS = { hero: 'cell', figure: 'cell' };
 
 /** A number with its unit and any `words` that finish the phrase, smaller, on the same baseline. */
-export function Figure({
-  figure,
-  unit,
-  words,
-  variant = 'figure',
-  muted = false,
-  tone = muted ? 'muted' : 'ink',
-}) {
+export function Figure({ figure, unit, words, variant = 'figure', muted = false }) {
   const isPercent = unit === '%';
   const after = [!isPercent && unit, words].filter(Boolean).join(' ');
   return (
     <View style={styles.figure}>
-      <Text variant={variant} tone={tone}>
+      <Text variant={variant} tone={muted ? 'muted' : 'ink'}>
         {isPercent ? `${figure}%` : figure}
       </Text>
       {after !== '' && (

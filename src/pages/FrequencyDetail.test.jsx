@@ -88,7 +88,11 @@ test('one 15 s reading is drawn at its true depth in all three ranges', async ()
     expect(lowestHz).toBeCloseTo(49.4, 3);
     expect(textOf('stat-min')).toBe('Lowest reading 49.400 Hz 17:42:15');
     expect(textOf('mark-min')).toBe('49.400 · 17:42:15');
-    expect(textOf('band-abnormal')).toMatch(/15 s <0\.1%$/);
+    expect(['low', 'high', 'abnormal'].map(band => textOf(`band-${band}`))).toEqual([
+      'Alert, low 49.5 to 49.8 Hz None 0.0%',
+      'Alert, high 50.2 to 50.5 Hz None 0.0%',
+      'Abnormal Beyond those 15 s <0.1%',
+    ]);
     expect(textOf('band-normal')).toMatch(/>99\.9%$/);
     expect(textOf('chart')).toMatch(/49\.8 50\.0 50\.2 49\.4/);
   }

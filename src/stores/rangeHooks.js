@@ -33,7 +33,7 @@ export function useRollingRange(feedId, lengthMs) {
 export const useChunks = (feedId, range) =>
   useCache(useShallow(state => shownChunks(FEEDS[feedId], state.chunks, range)));
 
-export function useSeries(feedId, column, range) {
+function useSeries(feedId, column, range) {
   const chunks = useChunks(feedId, range);
   return useMemo(() => seriesOf(FEEDS[feedId], chunks, range, column), [feedId, chunks, range, column]);
 }

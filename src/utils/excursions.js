@@ -1,4 +1,4 @@
-import { FREQUENCY_STEP_MS, frequencyStatus, NOMINAL_MILLIHZ, STATUTORY_MILLIHZ } from './frequency';
+import { FREQUENCY_STEP_MS, frequencyStatus, NOMINAL_MILLIHZ } from './frequency';
 import { MINUTE_MS, SECOND_MS } from './time';
 
 /**
@@ -12,12 +12,14 @@ const CLOSE_UP_MS = 15 * MINUTE_MS;
 /** Shows how a long excursion began and ended. */
 const CLOSE_UP_MARGIN_MS = 2 * MINUTE_MS;
 
-export const sideOf = milliHz => (milliHz < NOMINAL_MILLIHZ ? 'low' : 'high');
+const sideOf = milliHz => (milliHz < NOMINAL_MILLIHZ ? 'low' : 'high');
 
 const depthOf = ({ value }) => Math.abs(value - NOMINAL_MILLIHZ);
 
-/** The reading further from 50 Hz, the earlier on a tie. */
-export const furthest = (a, b) => ((depthOf(b) - depthOf(a) || a.timeMs - b.timeMs) > 0 ? b : a);
+/** Orders readings by distance from 50 Hz, the earlier on a tie. */
+const worstFirst = (a, b) => depthOf(b) - depthOf(a) || a.timeMs - b.timeMs;
+
+export const furthest = (a, b) => (worstFirst(a, b) > 0 ? b : a);
 
 export const worstStatus = excursion => frequencyStatus(excursion.extreme.value);
 
@@ -39,8 +41,7 @@ function excursionsOfChunk({ startMs, values, slots }) {
     }
     excursion.lastMs = timeMs;
     excursion.outsideSeconds += READING_SECONDS;
-    if (value < STATUTORY_MILLIHZ[0] || value > STATUTORY_MILLIHZ[1])
-      excursion.abnormalSeconds += READING_SECONDS;
+    if (frequencyStatus(value) === 'abnormal') excursion.abnormalSeconds += READING_SECONDS;
   }
   return found;
 }
@@ -72,7 +73,7 @@ export function findExcursions(summary) {
 }
 
 const ORDERS = {
-  worst: (a, b) => depthOf(b.extreme) - depthOf(a.extreme) || a.extreme.timeMs - b.extreme.timeMs,
+  worst: (a, b) => worstFirst(a.extreme, b.extreme),
   latest: (a, b) => b.lastMs - a.lastMs,
 };
 

@@ -1,11 +1,11 @@
 import { useId } from 'react';
 import { Defs, Line, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { dotsByBand, PATH_UNITS_PER_PX } from '../../utils/chart/linePath';
+import { PATH_UNITS_PER_PX } from '../../utils/chart/linePath';
 import { clamp } from '../../utils/chart/scale';
 import { frequencyStatus, NOMINAL_MILLIHZ, NORMAL_MILLIHZ, STATUTORY_MILLIHZ } from '../../utils/frequency';
 import { MINUTE_MS } from '../../utils/time';
 import { useColors } from '../theme';
-import { Pen, Trace } from './Trace';
+import { BandDots, Trace } from './Trace';
 
 // One language on every frequency chart: Normal is a green band and a green trace, and what leaves it is amber or red.
 
@@ -109,25 +109,23 @@ export function FrequencyMarks({ plot, columns }) {
   const isEveryReading = columns.columnMs === columns.stepMs;
   const inks =
     columns.columnMs > SLAB_COLUMN_MS ? { ...colors.trace, normal: colors.normalSlab } : colors.trace;
-  const dots = dotsByBand(columns, plot.x, plot.y, milliHz => {
+  const dottedBand = milliHz => {
     const status = frequencyStatus(milliHz);
     return isEveryReading || status !== 'normal' ? status : null;
-  });
+  };
   // A pen as wide as a column leaves no stripes between neighbours.
   const widthPx = isEveryReading ? 1.25 : Math.max(1, columns.columnMs * plot.x.slope);
   return (
     <>
       <BandedTrace plot={plot} columns={columns} inks={inks} widthPx={widthPx} />
       <ReferenceLines plot={plot} />
-      {Object.entries(dots).map(([status, path]) => (
-        <Pen
-          key={status}
-          testID={`dots-${status}`}
-          path={path}
-          color={inks[status]}
-          widthPx={isEveryReading ? 3 : 4}
-        />
-      ))}
+      <BandDots
+        columns={columns}
+        plot={plot}
+        bandOf={dottedBand}
+        inks={inks}
+        widthPx={isEveryReading ? 3 : 4}
+      />
     </>
   );
 }

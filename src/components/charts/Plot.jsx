@@ -62,12 +62,12 @@ export function usePlot({ range, axis, widthPx, heightPx, padPx }) {
   }, [range, axis, widthPx, heightPx, padPx, characterPx, linePx]);
 }
 
-export function AxisLabel({ leftPx, topPx, widthPx, align = 'center', tone = 'muted', style, children }) {
+export function AxisLabel({ leftPx, topPx, widthPx, align = 'center', tone = 'muted', children }) {
   return (
     <Text
       variant="axis"
       tone={tone}
-      style={[styles.label, { left: leftPx, top: topPx, width: widthPx, textAlign: align }, style]}
+      style={[styles.label, { left: leftPx, top: topPx, width: widthPx, textAlign: align }]}
     >
       {children}
     </Text>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { columnIndexAt } from '../../utils/chart/columns';
 import { readColumn, readPeak, snapToPeak } from '../../utils/chart/readout';
+import { clamp } from '../../utils/chart/scale';
 import { isInRange } from '../../utils/time';
 import { InHeader } from '../HeaderSlot';
 import { themedStyles } from '../theme';
@@ -22,10 +23,7 @@ export function Scrubber({ plot, chart, peaks = [], onOpen }) {
   function pick(xPx, yPx, { dragging }) {
     const point = { xPx: plot.left + xPx, yPx };
     const snaps = !dragging || columns.columnMs > columns.stepMs;
-    const timeMs = Math.max(
-      range.fromMs,
-      Math.min(range.toMs, plot.x.invert(point.xPx) + columns.stepMs / 2),
-    );
+    const timeMs = clamp(plot.x.invert(point.xPx) + columns.stepMs / 2, range.fromMs, range.toMs);
     setPicked((snaps && snapToPeak(peaks, plot, point)) || { timeMs });
   }
 

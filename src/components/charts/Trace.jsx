@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
-import { linePath, PATH_UNITS_PER_PX } from '../../utils/chart/linePath';
+import { dotsByBand, linePath, PATH_UNITS_PER_PX } from '../../utils/chart/linePath';
 
 export const DASH_PX = [3, 4];
 
 /** Strokes a path that is in path units (utils/chart/linePath.js). */
-export function Pen({ path, color, widthPx, dashed = false, testID }) {
+function Pen({ path, color, widthPx, dashed = false, testID }) {
   if (!path) return null;
   return (
     <G transform={`scale(${1 / PATH_UNITS_PER_PX})`}>
@@ -32,3 +32,10 @@ export const Trace = memo(function Trace({ columns, x, y, color, widthPx, dashed
     </>
   );
 });
+
+/** Dots at each column's low and high, in the ink of their band. A value whose band is null has none. */
+export function BandDots({ columns, plot: { x, y }, bandOf, inks, widthPx }) {
+  return Object.entries(dotsByBand(columns, x, y, bandOf)).map(([band, path]) => (
+    <Pen key={band} testID={`dots-${band}`} path={path} color={inks[band]} widthPx={widthPx} />
+  ));
+}

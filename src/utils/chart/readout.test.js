@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { formatClock } from '../formatTime';
+import { frequencyStatus } from '../frequency';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { HERTZ } from '../units';
 import { foldColumns } from './columns';
@@ -23,11 +24,11 @@ test.each([
 });
 
 /** A reading a minute from noon, in columns of ten. */
-function read(values, minute, { toMs = NOON_MS + HOUR_MS, unloaded = [] } = {}) {
+function read(values, minute, { toMs = NOON_MS + HOUR_MS, unloaded = [], bandName } = {}) {
   const series = { stepMs: MINUTE_MS, chunks: [{ startMs: NOON_MS, values }] };
   const range = { fromMs: NOON_MS, toMs };
   const columns = foldColumns(series, range, 10 * MINUTE_MS);
-  const chart = { measure: { unit: HERTZ }, series, range, columns, unloaded, todayMs: NOON_MS };
+  const chart = { measure: { unit: HERTZ, bandName }, series, range, columns, unloaded, todayMs: NOON_MS };
   const { figures, time } = readColumn(chart, NOON_MS + minute * MINUTE_MS);
   return `${figures}, ${time}`;
 }
@@ -41,6 +42,12 @@ test('a column gives its low and high, and a gap is told from time that is not l
     'Not loaded, 12:20–12:30',
     '50.000 Hz, 12:30',
   ]);
+});
+
+test('a column that crosses a band’s edge names the band at each end', () => {
+  expect(read([50000, 49600], 5, { bandName: frequencyStatus })).toBe(
+    '49.600 to 50.000 Hz, 12:00–12:10 · alert to normal',
+  );
 });
 
 test('it never names a time past the end of the range', () => {
