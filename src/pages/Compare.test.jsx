@@ -128,7 +128,7 @@ test('net flow reads as on the dashboard, and is not compared while a link has n
   const app = await openApp({ grid: { flowsMW } });
   await tap('tab-compare');
   expect(textOf('compare-interconnectors')).toBe(
-    'Interconnectors −0.3 GW net import 29 MW net import as of 13 Oct, 18:00 0.3 GW net export as of 18:00',
+    'Interconnectors +0.3 GW net export 29 MW net import as of 13 Oct, 18:00 0.3 GW net export as of 18:00',
   );
   app.grid.flowsMW = () => ({ INTFR: 505 });
   await wait(25 * MINUTE_MS);
@@ -156,4 +156,16 @@ test('the picker marks the choice, and deleting that snapshot picks no other', a
   expect(screen.queryByTestId('compare-demand')).toBeNull();
   await press('Undo');
   expect(textOf('pick-snapshot')).toBe('14 Oct 2026, 18:01');
+});
+
+test.each([
+  [-400, -300, '−0.1 GW net export'],
+  [400, 300, '−0.1 GW net import'],
+  [-400, 300, '+0.7 GW net import'],
+  [-300, -300, '0.0 GW'],
+])('a net flow of %i MW that is now %i MW has changed by %s', async (thenMW, nowMW, change) => {
+  const idle = Object.fromEntries(Object.keys(fixedGrid.flowsMW()).map(code => [code, 0]));
+  await openApp({ grid: { flowsMW: timeMs => ({ ...idle, INTFR: daysBack(timeMs) ? thenMW : nowMW }) } });
+  await tap('tab-compare');
+  expect(textOf('delta-interconnectors')).toBe(change);
 });

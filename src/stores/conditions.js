@@ -54,18 +54,22 @@ export function present({ metric }, stored, demandUnit) {
 export const toPhrase = ({ figure, unit, words }) =>
   [withUnit(figure, unit), words].filter(Boolean).join(' ');
 
-/** Now minus then, taken from the figures as shown so that the row adds up. A stale "now" gets no verdict. */
+/**
+ * Now minus then, taken from the figures as shown so that the row adds up. Where words stand in for a sign, it is in
+ * the words of "now". A stale "now" gets no verdict.
+ */
 export function changeBetween({ metric }, then, now, { demandUnit, stale }) {
   if (!then || !now) return null;
   const unit = metric.unit(Math.max(Math.abs(then.stored), Math.abs(now.stored)), demandUnit);
   const shown = ({ stored }) => roundTo(stored / unit.per, unit.decimals);
-  const delta = roundTo(shown(now) - shown(then), unit.decimals);
+  const direction = metric.signWords && now.stored < 0 ? -1 : 1;
+  const delta = roundTo(direction * (shown(now) - shown(then)), unit.decimals);
   const sign = Math.sign(delta);
   const amount = withUnit(formatSigned(delta, unit.decimals), unit === PERCENT ? 'points' : unit.symbol);
   const verdict = sign === metric.better ? 'better' : 'worse';
   return {
     sign,
-    text: metric.signWords && sign ? `${amount} ${metric.signWords(1)}` : amount,
+    text: metric.signWords && sign ? `${amount} ${metric.signWords(direction)}` : amount,
     verdict: metric.better && sign && !stale ? verdict : null,
   };
 }
