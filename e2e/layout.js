@@ -20,12 +20,13 @@ for (const size of [{ width: 390 }, SMALL]) {
     { ...size, installed: false },
     async (phone, page) => {
       const providers = /elexon|carbonintensity|neso|gasday/;
-      const answer = Promise.withResolvers();
-      await page.route(providers, route => answer.promise.then(() => route.fallback()));
+      let answer;
+      const answered = new Promise(resolve => (answer = resolve));
+      await page.route(providers, route => answered.then(() => route.fallback()));
       await phone.byText('I understand').tap();
       await phone.byText('Loading…').waitFor();
       const boxes = await tileBoxes(phone);
-      answer.resolve();
+      answer();
       await phone.loaded();
       assert.deepEqual(await tileBoxes(phone), boxes, 'landed');
 
