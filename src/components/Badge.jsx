@@ -33,7 +33,7 @@ export function StatusBadge({ status, label = STATUS_NAMES[status], muted = fals
       label={label}
       icon={STATUS_ICONS[status]}
       tone={muted ? 'muted' : status}
-      variant={chip ? 'chip' : variant}
+      variant={variant}
       style={chip && [styles.chip, !muted && { backgroundColor: wash }]}
     />
   );

@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 
 /**
- * The parts of a headline: `{shown, meaning, note, estimated, stale, muted}`. `shown` is a Figure's props, or null.
+ * The parts of a headline: `{shown, meaning, note, estimated, stale, muted, past}`. `shown` is a Figure's props, or null.
  * `meaning` is a `label` with a frequency `status` or a carbon `band`. `note` is its time, or why there is none.
  */
 
@@ -15,11 +15,11 @@ export const HeadlineFigure = ({ headline: { shown, muted }, variant }) => (
   <Figure {...(shown ?? { figure: NO_VALUE })} variant={variant} muted={muted || !shown} />
 );
 
-export function Meaning({ headline: { meaning, muted } }) {
+export function Meaning({ headline: { meaning, muted, past } }) {
   const colors = useColors();
   if (!meaning) return null;
   const { label, status, band } = meaning;
-  if (status) return <StatusBadge chip status={status} muted={muted} />;
+  if (status) return <StatusBadge variant="chip" chip={!past} status={status} muted={muted} />;
   return (
     <Badge label={label} swatch={muted ? undefined : colors.carbon[band]} tone={muted ? 'muted' : 'ink'} />
   );

@@ -13,7 +13,7 @@ import { closeUpRange, excursionAt } from '../utils/excursions';
 import { formatNumber } from '../utils/formatNumber';
 import { formatClock, formatDate } from '../utils/formatTime';
 import { rangeById } from '../utils/ranges';
-import { summarise } from '../utils/statistics';
+import { readingAt } from '../utils/statistics';
 import { DAY_MS } from '../utils/time';
 import { formatFigure, HERTZ } from '../utils/units';
 import { ExcursionFigures } from './frequency/ExcursionFigures';
@@ -37,7 +37,7 @@ function useMoment({ periodId, timeMs }) {
   );
   const { series, summary } = useReadings('frequency', 'milliHz', range);
   const { excursions, peaks } = useExcursions(summary);
-  const value = summarise(series, { fromMs: timeMs, toMs: timeMs })?.min.value;
+  const value = readingAt(series, timeMs)?.value;
   const excursion = excursionAt(excursions, { timeMs, value });
   const inPeriod = excursions.filter(({ lastMs }) => lastMs >= periodRange.fromMs);
   const startMs = excursion?.firstMs ?? timeMs;
@@ -69,6 +69,7 @@ export function CloseUp({ navigation, route }) {
     shown: value === undefined ? null : { figure: formatFigure(value, HERTZ), unit: HERTZ.symbol },
     meaning: value === undefined ? null : TILES.frequency.meaning(value),
     note: moment,
+    past: true,
   };
   return (
     <Screen

@@ -218,6 +218,16 @@ describe('the readout', () => {
     expect(screen.queryByTestId('readout')).toBeNull();
   });
 
+  test('follows a revision of the reading that it has snapped to', async () => {
+    let dipHz = 49.6;
+    await openChart(timeMs => (timeMs === TEATIME_MS - MINUTE_MS ? dipHz : 50));
+    await (await touchChart(2 * MIDDLE_PX - 6)).lift();
+    expect(textOf('readout')).toBe('49.600 Hz Alert 17:59:30 Close-up');
+    dipHz = 49.4;
+    await wait(2 * MINUTE_MS);
+    expect(textOf('readout')).toBe('49.400 Hz Abnormal 17:59:30 Close-up');
+  });
+
   test('does not open for a scroll that starts on the chart', async () => {
     await openChart(() => 50);
     const finger = await touchChart(MIDDLE_PX);

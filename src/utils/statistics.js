@@ -64,3 +64,6 @@ export function summarise(series, range) {
   }
   return count === 0 ? null : { min, max, sum, mean: sum / count, count, unusual };
 }
+
+/** The `{value, timeMs}` at exactly that time, or null. */
+export const readingAt = (series, timeMs) => summarise(series, { fromMs: timeMs, toMs: timeMs })?.min ?? null;

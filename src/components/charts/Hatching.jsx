@@ -5,14 +5,15 @@ import { useColors } from '../theme';
 
 const PITCH_PX = 8;
 
-/** Marks time that is not loaded, which bare paper would pass off as a gap at the source. */
-export function Hatching({ plot: { x, left, right, bottom }, spans }) {
+/** Marks time that is not loaded, which bare paper would pass off as a gap at the source. The margins hold labels. */
+export function Hatching({ plot: { x, left, right, bottom, padPx = 0 }, spans }) {
   const colors = useColors();
   const id = `hatch${useId().replace(/\W/g, '')}`;
   const xOf = timeMs => clamp(x.at(timeMs), left, right).toFixed(1);
-  const area = spans
-    .map(([fromMs, toMs]) => `M${xOf(fromMs)} 0H${xOf(toMs)}V${bottom}H${xOf(fromMs)}Z`)
-    .join('');
+  const area = insetPx =>
+    spans
+      .map(([fromMs, toMs]) => `M${xOf(fromMs)} ${insetPx}H${xOf(toMs)}V${bottom - insetPx}H${xOf(fromMs)}Z`)
+      .join('');
   return (
     <>
       <Defs>
@@ -20,8 +21,8 @@ export function Hatching({ plot: { x, left, right, bottom }, spans }) {
           <Path d={`M0 ${PITCH_PX}L${PITCH_PX} 0`} stroke={colors.muted} strokeOpacity={0.45} />
         </Pattern>
       </Defs>
-      <Path d={area} fill={colors.panel} />
-      <Path testID="not-loaded" d={area} fill={`url(#${id})`} />
+      <Path d={area(0)} fill={colors.panel} />
+      <Path testID="not-loaded" d={area(padPx)} fill={`url(#${id})`} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { columnIndexAt } from '../../utils/chart/columns';
 import { readColumn, readPeak, snapToPeak } from '../../utils/chart/readout';
 import { clamp } from '../../utils/chart/scale';
+import { readingAt } from '../../utils/statistics';
 import { isInRange } from '../../utils/time';
 import { InHeader } from '../HeaderSlot';
 import { themedStyles } from '../theme';
@@ -18,17 +19,19 @@ import { TouchArea } from './TouchArea';
 export function Scrubber({ plot, chart, peaks = [], onOpen }) {
   const styles = useStyles();
   const [picked, setPicked] = useState(null);
-  const { measure, columns, range, todayMs } = chart;
+  const { measure, series, columns, range, todayMs } = chart;
 
   function pick(xPx, yPx, { dragging }) {
     const point = { xPx: plot.left + xPx, yPx };
     const snaps = !dragging || columns.columnMs > columns.stepMs;
     const timeMs = clamp(plot.x.invert(point.xPx) + columns.stepMs / 2, range.fromMs, range.toMs);
-    setPicked((snaps && snapToPeak(peaks, plot, point)) || { timeMs });
+    const peak = snaps && snapToPeak(peaks, plot, point);
+    setPicked(peak ? { timeMs: peak.timeMs, snapped: true } : { timeMs });
   }
 
   function cursor() {
-    const readout = 'value' in picked ? readPeak(measure, picked, todayMs) : readColumn(chart, picked.timeMs);
+    const peak = picked.snapped && readingAt(series, picked.timeMs);
+    const readout = peak ? readPeak(measure, peak, todayMs) : readColumn(chart, picked.timeMs);
     const xPx = columnX(plot, columns, columnIndexAt(columns, readout.timeMs));
     const { readings } = readout;
     return (
