@@ -42,13 +42,14 @@ function useMoment({ periodId, timeMs }) {
   const inPeriod = excursions.filter(({ lastMs }) => lastMs >= periodRange.fromMs);
   const startMs = excursion?.firstMs ?? timeMs;
   const place = inPeriod.indexOf(excursion) + 1;
+  // No-break spaces, so that large text wraps before "in" and not inside "24 h".
+  const within = `in ${period.label}`.replace(/ /g, '\u00A0');
   return {
     value,
     excursion,
     peaks,
     endMs: range.toMs,
-    position:
-      place > 0 ? `${formatNumber(place)} of ${formatNumber(inPeriod.length)} in ${period.label}` : null,
+    position: place > 0 ? `${formatNumber(place)} of ${formatNumber(inPeriod.length)} ${within}` : null,
     previous: inPeriod.findLast(({ firstMs }) => firstMs < startMs),
     next: inPeriod.find(({ firstMs }) => firstMs > startMs),
   };
