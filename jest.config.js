@@ -12,6 +12,8 @@ const project = platform => ({
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  // A mock's recorded calls would keep every earlier test's app in memory.
+  clearMocks: true,
   globals: { EXPECTED_PLATFORM: platform },
 });
 
