@@ -25,8 +25,8 @@ const STATUS_ICONS = {
   abnormal: 'alert-octagon',
 };
 
-/** A `chip` is the headline's status, on its wash while it is live. */
-export function StatusBadge({ status, label = STATUS_NAMES[status], muted = false, chip = false, variant }) {
+/** A `pill` is the current status, on its wash unless it is muted. */
+export function StatusBadge({ status, label = STATUS_NAMES[status], muted = false, pill = false, variant }) {
   const wash = useColors()[`${status}Wash`];
   return (
     <Badge
@@ -34,7 +34,7 @@ export function StatusBadge({ status, label = STATUS_NAMES[status], muted = fals
       icon={STATUS_ICONS[status]}
       tone={muted ? 'muted' : status}
       variant={variant}
-      style={chip && [styles.chip, !muted && { backgroundColor: wash }]}
+      style={pill && [styles.pill, !muted && { backgroundColor: wash }]}
     />
   );
 }
@@ -45,6 +45,6 @@ export const EstimatedBadge = () => <Badge label="estimated" variant="aside" />;
 
 const styles = StyleSheet.create({
   badge: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
-  chip: { paddingLeft: 6, paddingRight: SPACE.s + 2, paddingVertical: 2, borderRadius: 20 },
+  pill: { paddingLeft: 6, paddingRight: SPACE.s + 2, paddingVertical: 2, borderRadius: 20 },
   label: { flexShrink: 1 },
 });

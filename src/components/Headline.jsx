@@ -19,7 +19,7 @@ export function Meaning({ headline: { meaning, muted, past } }) {
   const colors = useColors();
   if (!meaning) return null;
   const { label, status, band } = meaning;
-  if (status) return <StatusBadge variant="chip" chip={!past} status={status} muted={muted} />;
+  if (status) return <StatusBadge variant="chip" pill={!past} status={status} muted={muted} />;
   return (
     <Badge label={label} swatch={muted ? undefined : colors.carbon[band]} tone={muted ? 'muted' : 'ink'} />
   );
