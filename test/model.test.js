@@ -132,7 +132,7 @@ async function play(steps) {
       const count = slots.filter(({ value }) => value !== null).length;
       const { loaded, gaps } = describeCoverage(
         { range, name: 'it', stepMs },
-        { count, unloaded, nowMs: Date.now() },
+        { count, unloaded, nowMs: Date.now(), dueMs: Date.now() - stepMs },
       );
       if (count > 0 && lacking.length > 1 + 0.05 * slots.length) expect(loaded ?? gaps).not.toBeNull();
     }

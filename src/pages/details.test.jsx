@@ -130,3 +130,9 @@ test('the right-hand end of the demand chart reads the newest half hour, which t
   await (await touchChart(9999)).lift();
   expect(textOf('readout')).toBe('24.0 GW 17:00');
 });
+
+test('the gas chart counts its gaps out of 90 days', async () => {
+  await openApp({ grid: { gasGWh: timeMs => (timeMs > TEATIME_MS - 48 * DAY_MS ? 9000 : null) } });
+  await openTile('gas');
+  expect(pageText()).toContain('48 of 90 days have a figure.');
+});

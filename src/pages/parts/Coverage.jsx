@@ -1,7 +1,7 @@
 import { LoadProgress } from '../../components/LoadProgress';
 import { Notice } from '../../components/Notice';
 import { FEEDS } from '../../stores/feeds';
-import { useFeedError, useOffline, useServices } from '../../stores/hooks';
+import { useCache, useFeedError, useOffline, useServices } from '../../stores/hooks';
 import { useRangeEnd } from '../../stores/rangeHooks';
 import { describeCoverage } from '../../utils/coverage';
 
@@ -11,15 +11,18 @@ export function whyEmpty({ load, unloaded }, nothingPublished = 'No readings in 
   return unloaded.length > 0 ? 'Not loaded yet' : nothingPublished;
 }
 
-/** Says what a range's figures cover, and why. Nothing when they cover it all. */
-export function Coverage({ feedId, range, name, noun, summary, unloaded, load }) {
+/** Says what a range's figures cover, and why. Nothing when they cover it all. Slots after `dueMs` are no gap. */
+export function Coverage({ feedId, range, name, noun, summary, unloaded, load, dueMs }) {
   const { manual } = useServices();
   const offline = useOffline();
   const feedError = useFeedError(feedId);
+  const { stepMs, spot } = FEEDS[feedId];
+  const nowMs = useRangeEnd(feedId);
+  const newestMs = useCache(state => state.status[feedId].latest?.timeMs);
   const count = summary?.count ?? 0;
   const { loaded, loadedShare, gaps } = describeCoverage(
-    { range, name, noun, stepMs: FEEDS[feedId].stepMs },
-    { count, unloaded, nowMs: useRangeEnd(feedId) },
+    { range, name, noun, stepMs },
+    { count, unloaded, nowMs, dueMs: dueMs ?? Math.max(nowMs - stepMs, (!spot && newestMs) || 0) },
   );
   const retry = () => manual.retry(feedId);
 
