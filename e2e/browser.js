@@ -3,11 +3,22 @@ import { execFileSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
 import { servePreview } from '../preview/server';
 import { createLifelikeGrid } from '../src/api/standIn/lifelikeGrid';
+import { LEAKED } from '../test/leakedValues';
 import { providerReply } from '../test/providerReplies';
 
 export const NOW_MS = Date.parse('2026-10-14T17:00:30Z');
 
 const grid = createLifelikeGrid();
+
+/** Runs in the page: a leaked value in any text is an error, which fails the test. */
+function throwOnLeak(pattern) {
+  new MutationObserver(changes => {
+    for (const { type, target, addedNodes } of changes)
+      for (const node of type === 'characterData' ? [target] : addedNodes)
+        if (node.parentElement?.closest('#root') && new RegExp(pattern).test(node.textContent))
+          throw new Error(`A screen showed "${node.textContent}"`);
+  }).observe(document, { subtree: true, childList: true, characterData: true });
+}
 
 /** The preview server and Chromium. Every provider is answered from the sample grid, so nothing leaves the machine. */
 export async function startBrowser(folder) {
@@ -46,6 +57,8 @@ export async function startBrowser(folder) {
       const realNow = Date.now;
       Date.now = () => realNow() + offsetMs;
     }, NOW_MS - Date.now());
+
+    await context.addInitScript(throwOnLeak, LEAKED.source);
 
     const phone = { page, devtools, requests: [], errors: [] };
     page.on('pageerror', error => phone.errors.push(error.message));

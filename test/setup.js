@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { leaks } from './leakedValues';
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -9,6 +10,9 @@ jest.mock(
 );
 jest.mock('@react-native-async-storage/async-storage', () => ({ createAsyncStorage: jest.fn() }));
 jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react/jsx-runtime', () =>
+  require('./leakedValues').watchedRuntime(jest.requireActual('react/jsx-runtime')),
+);
 
 fc.configureGlobal({ seed: 50, numRuns: 100 });
 
@@ -24,4 +28,4 @@ beforeEach(() => {
   };
 });
 
-afterEach(() => expect(faults).toEqual([]));
+afterEach(() => expect([...faults, ...leaks.splice(0)]).toEqual([]));
