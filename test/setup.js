@@ -21,6 +21,9 @@ let faults;
 
 beforeEach(() => {
   faults = [];
+  // Seeded, so that the top-up's spread is the same on every run.
+  let seed = 12345;
+  jest.spyOn(Math, 'random').mockImplementation(() => (seed = (seed * 48271) % 2147483647) / 2147483647);
   jest.spyOn(console, 'error').mockImplementation((...words) => faults.push(words.join(' ')));
   global.fetch = async url => {
     faults.push(`Unmocked fetch of ${url}`);

@@ -224,7 +224,7 @@ describe('the readout', () => {
     await (await touchChart(2 * MIDDLE_PX - 6)).lift();
     expect(textOf('readout')).toBe('49.600 Hz Alert 17:59:30 Close-up');
     dipHz = 49.4;
-    await wait(2 * MINUTE_MS);
+    await wait(2.5 * MINUTE_MS);
     expect(textOf('readout')).toBe('49.400 Hz Abnormal 17:59:30 Close-up');
   });
 

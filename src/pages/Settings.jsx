@@ -72,8 +72,8 @@ export function Settings() {
           onChange={minutes => settings.change({ refreshMinutes: minutes })}
         />
         <Text variant="small" tone="muted">
-          Runs only while the app is open. On 5 min, frequency is also fetched every 2 minutes so that it
-          stays current.
+          Runs only while the app is open. On 5 min, frequency is also fetched as each batch of readings is
+          published, about every 2 minutes.
         </Text>
       </Panel>
       <ClearCache />

@@ -108,7 +108,10 @@ test('a gap is asked for again, alone, after 15 minutes and not before, across a
   const historyAsked = async app => {
     const before = app.providers.requests.length;
     await app.visit('frequency', DAY_MS);
-    return app.providers.requests.slice(before).map(({ url }) => url.split('?')[1]);
+    return app.providers.requests
+      .slice(before)
+      .map(({ url }) => url.split('?')[1])
+      .filter(query => !query.includes('to=2026-10-14T17'));
   };
   await pass(14 * MINUTE_MS);
   const app = await first.restart();

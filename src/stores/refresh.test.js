@@ -1,7 +1,7 @@
 import { createFakeProviders, holdReplies, NEVER } from '../../test/fakeProviders';
 import { lastMs, openStores, pass, withFakeClock } from '../../test/openStores';
 import { isStale } from '../utils/freshness';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
+import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
 import { FEED_IDS, FEEDS } from './feeds';
 import { NEEDED } from './refresh';
 
@@ -31,7 +31,7 @@ test('a healthy frequency feed never goes stale on default settings, even when s
 
 test.each([
   [0, 0, 0],
-  [5, 6, 18],
+  [5, 6, 21],
   [15, 2, 2],
   [30, 1, 1],
 ])(
@@ -59,14 +59,46 @@ test('gas and the estimates rest for an hour, across a restart too, unless the r
   expect(calls()).toEqual([3, 3]);
 });
 
-test('neither a failed top-up nor a slow feed holds back the next top-up', async () => {
+test.each([0, 0.999])(
+  'with a spread of %f, each batch is held within 9 s of its publication, at one top-up a batch',
+  async random => {
+    jest.spyOn(Math, 'random').mockReturnValueOnce(random);
+    const app = await openStores();
+    const routes = [];
+    for (let second = 0; second < 20 * 60; second++) {
+      routes.push(...(await routesDuring(app, SECOND_MS)));
+      const publishedMs = floorTo(Date.now() - (22 + 9) * SECOND_MS, 2 * MINUTE_MS);
+      expect(app.cache.statusOf('frequency').latest.timeMs).toBeGreaterThanOrEqual(publishedMs);
+    }
+    expect(count(routes, 'frequency') - count(routes, 'demand')).toBe(10);
+  },
+);
+
+test.each([
+  ['late', ({ json }) => json.splice(0)],
+  ['failing', { status: 500 }],
+])('a source that is %s is asked every 30 s until it is stale, then every 2 minutes', async (_, fault) => {
+  jest.spyOn(Math, 'random').mockReturnValueOnce(0);
   const app = await openStores();
-  app.providers.on('frequency', { status: 500 });
-  expect(await routesDuring(app, 3.95 * MINUTE_MS)).toEqual(['frequency']);
+  const newestMs = app.cache.statusOf('frequency').latest.timeMs;
+  const ages = [];
+  app.providers.on('frequency', reply => {
+    ages.push((Date.now() - newestMs) / SECOND_MS);
+    return typeof fault === 'function' ? fault(reply) : Object.assign(reply, fault);
+  });
+  await pass(9.5 * MINUTE_MS);
+  // The one at 330 s is the 5-minute refresh.
+  expect(ages).toEqual([145, 175, 205, 235, 265, 295, 330, 450, 570]);
+});
+
+test('a slow feed does not hold back a top-up', async () => {
+  const app = await openStores();
+  await pass(110 * SECOND_MS);
   app.providers.on('gas', () => NEVER);
-  app.manual.retry('gas');
-  await pass(0.05 * MINUTE_MS);
-  expect([failed(app), app.refresh.isLoading()]).toEqual([[], true]);
+  expect(await routesDuring(app, 10 * SECOND_MS, () => app.manual.retry('gas'))).toEqual([
+    'gas',
+    'frequency',
+  ]);
 });
 
 test('a gas feed that has failed does not rest', async () => {

@@ -1,9 +1,10 @@
+import { isStale } from '../utils/freshness';
 import { isWithin, MINUTE_MS } from '../utils/time';
-import { FEED_IDS } from './feeds';
+import { isTopUpDue, TOP_UP_SPREAD_MS } from '../utils/topUp';
+import { FEED_IDS, FEEDS } from './feeds';
 import { AUTOMATIC } from './refresh';
 
-/** A reading is up to 142 s old on arrival, so a healthy feed would go stale between 5-minute refreshes. */
-const TOP_UP_MS = 2 * MINUTE_MS;
+/** On this setting, frequency is also fetched in step with its publication. */
 export const TOP_UP_SETTING_MINUTES = 5;
 /** A detail that opens on a value fetched longer ago than this fetches it again. */
 const RECENT_MS = 5 * MINUTE_MS;
@@ -15,18 +16,25 @@ export function createSchedule({ cache, clock, connection, refresh, settings }) 
   /** An emptied cache waits for the interval, or for a screen that shows current values. */
   let cleared = false;
   let lastFullMs = null;
-  let lastTopUpMs = null;
   let fullsInFlight = 0;
+  const spreadMs = Math.random() * TOP_UP_SPREAD_MS;
 
   /** Every full refresh goes through here, so that the interval runs from the last one. */
   async function refreshAll(cause) {
     if (!connection.store.getState().signal) return [];
     owed = cleared = false;
-    lastFullMs = lastTopUpMs = clock.now();
+    lastFullMs = clock.now();
     fullsInFlight++;
     const outcomes = await refresh.run(FEED_IDS, cause);
     fullsInFlight--;
     return outcomes;
+  }
+
+  function needsTopUp(nowMs) {
+    const { loading, ended } = refresh.store.getState().feeds.frequency;
+    const newestMs = cache.statusOf('frequency').latest?.timeMs ?? null;
+    const stale = isStale(FEEDS.frequency, newestMs, nowMs);
+    return !loading && isTopUpDue({ newestMs, stale, askedMs: ended?.atMs ?? null, spreadMs }, nowMs);
   }
 
   function check() {
@@ -38,12 +46,7 @@ export function createSchedule({ cache, clock, connection, refresh, settings }) 
       (refreshMinutes > 0 && !isWithin(refreshMinutes * MINUTE_MS, lastFullMs, nowMs))
     ) {
       refreshAll(AUTOMATIC);
-    } else if (
-      refreshMinutes === TOP_UP_SETTING_MINUTES &&
-      !cleared &&
-      !isWithin(TOP_UP_MS, lastTopUpMs, nowMs)
-    ) {
-      lastTopUpMs = nowMs;
+    } else if (refreshMinutes === TOP_UP_SETTING_MINUTES && !cleared && needsTopUp(nowMs)) {
       refresh.run(['frequency'], AUTOMATIC);
     }
   }
