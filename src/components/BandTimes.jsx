@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatShare } from '../utils/formatNumber';
 import { formatDuration } from '../utils/formatTime';
+import { formatShares } from '../utils/shares';
 import { StatusBadge } from './Badge';
 import { Panel, TableRow } from './layout';
 import { Text } from './Text';
@@ -36,16 +36,11 @@ const BandRow = memo(function BandRow({ band: { id, status, label, limits }, sec
 
 /** `seconds` is by band (utils/excursions.js). */
 export function BandTimes({ seconds, partial }) {
-  const totalSeconds = BANDS.reduce((sum, { id }) => sum + seconds[id], 0);
+  const shares = formatShares(BANDS.map(({ id }) => seconds[id]));
   return (
     <Panel title={partial ? 'Time in each band, in the part loaded' : 'Time in each band'}>
-      {BANDS.map(band => (
-        <BandRow
-          key={band.id}
-          band={band}
-          seconds={seconds[band.id]}
-          share={formatShare(seconds[band.id], totalSeconds)}
-        />
+      {BANDS.map((band, i) => (
+        <BandRow key={band.id} band={band} seconds={seconds[band.id]} share={shares[i]} />
       ))}
     </Panel>
   );

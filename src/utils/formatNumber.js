@@ -17,10 +17,3 @@ export const formatSigned = (value, decimals = 0) =>
   `${roundTo(value, decimals) > 0 ? '+' : ''}${formatNumber(value, decimals)}`;
 
 export const withUnit = (text, unit) => (unit === '%' ? `${text}%` : `${text} ${unit}`);
-
-/** A percentage in which some never reads as none, nor most as all. */
-export function formatShare(part, whole) {
-  const percent = roundTo((100 * part) / whole, 1);
-  if (part > 0 && percent === 0) return '<0.1%';
-  return part < whole && percent === 100 ? '>99.9%' : withUnit(formatNumber(percent, 1), '%');
-}

@@ -1,4 +1,5 @@
 import { roundTo } from './formatNumber';
+import { apportionPct } from './shares';
 
 /** A mix maps each source's id to its output in MW. Imports are no part of it. */
 export const SOURCES = [
@@ -21,13 +22,9 @@ const LOW_CARBON = SOURCES.filter(source => source.lowCarbon);
 
 export const lowCarbonPct = mix => (100 * sumMW(mix, LOW_CARBON)) / totalMW(mix);
 
-/** Shares `tenths` among the sources by largest remainder. */
 function apportion(mix, sources, tenths) {
-  const exact = sources.map(({ id }) => ({ id, tenths: (1000 * mix[id]) / totalMW(mix) }));
-  const spare = tenths - exact.reduce((sum, share) => sum + Math.floor(share.tenths), 0);
-  return exact
-    .sort((a, b) => (b.tenths % 1) - (a.tenths % 1))
-    .map((share, i) => [share.id, (Math.floor(share.tenths) + Number(i < spare)) / 10]);
+  const outputsMW = sources.map(({ id }) => mix[id]);
+  return apportionPct(outputsMW, totalMW(mix), tenths).map((percent, i) => [sources[i].id, percent]);
 }
 
 /** Each source's percentage to one decimal, adding up to 100.0 and, for the low-carbon ones, to that share as shown. */
