@@ -1,5 +1,5 @@
 /**
- * A series is `{stepMs, usual?, chunks: [{startMs, values}]}`. Chunks are in time order and may be absent;
+ * A series is `{stepMs, freshMs?, usual?, chunks: [{startMs, values}]}`. Chunks are in time order and may be absent;
  * `values[i]` is the reading at `startMs + i × stepMs`, or null. A `values` array never changes.
  */
 

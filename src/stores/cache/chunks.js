@@ -77,6 +77,7 @@ function derivedColumn(feed, chunk, derive) {
 /** A series (see utils/series.js) of one column, given by its name or as a function of a slot's values. */
 export const seriesOf = (feed, chunks, range, column) => ({
   stepMs: feed.stepMs,
+  freshMs: feed.freshMs,
   usual: feed.usual,
   chunks: chunksIn(feed, chunks, range).map(chunk => ({
     startMs: chunk.startMs,

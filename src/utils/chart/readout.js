@@ -1,24 +1,28 @@
 import { formatClock, formatMoment } from '../formatTime';
+import { NOMINAL_MILLIHZ } from '../frequency';
 import { spansHold } from '../spans';
 import { summarise } from '../statistics';
 import { MINUTE_MS } from '../time';
 import { formatFigure, formatQuantity } from '../units';
 import { columnIndexAt } from './columns';
 import { describeReading, describeTime } from './describe';
+import { clamp } from './scale';
 
 const SNAP_PX = 12;
 
 /**
- * The peak, `{value, timeMs}`, that a touch means, or null. One under the fingertip wins; failing that, the nearest
- * across the chart, however far above or below the finger.
+ * The peak, `{value, timeMs}`, that a touch means, or null. Of those near it across the chart, it is the one whose
+ * stem, from 50 Hz to the peak, is nearest on the screen.
  */
 export function snapToPeak(peaks, { x, y }, { xPx, yPx }) {
   const across = peak => Math.abs(x.at(peak.timeMs) - xPx);
-  const away = peak => Math.hypot(across(peak), y.at(peak.value) - yPx);
-  const near = peaks.filter(peak => across(peak) <= SNAP_PX);
-  const under = near.filter(peak => away(peak) <= SNAP_PX);
-  const distance = under.length > 0 ? away : across;
-  return near.reduce((best, peak) => (best && distance(best) <= distance(peak) ? best : peak), null);
+  function away(peak) {
+    const [topPx, bottomPx] = [NOMINAL_MILLIHZ, peak.value].map(y.at).sort((a, b) => a - b);
+    return Math.hypot(across(peak), yPx - clamp(yPx, topPx, bottomPx));
+  }
+  return peaks
+    .filter(peak => across(peak) <= SNAP_PX)
+    .reduce((best, peak) => (best && away(best) <= away(peak) ? best : peak), null);
 }
 
 /** A readout is `{timeMs, readings, figures, time}`: where its cursor goes, what it rings, and its two lines. */
@@ -29,7 +33,10 @@ export const readPeak = (measure, peak, todayMs) => ({
   time: describeTime(measure, peak.timeMs, todayMs),
 });
 
-/** The readout for the column at `timeMs`. Past the newest reading, which every source trails, it is that reading's. */
+/**
+ * The readout for the column at `timeMs`.
+ * Every source trails the clock, so the newest column speaks for the time after it, until it would be stale.
+ */
 export function readColumn({ measure, series, range, columns, unloaded, todayMs }, timeMs) {
   const { startMs, columnMs, lows } = columns;
   const spanOf = index => ({
@@ -39,7 +46,8 @@ export function readColumn({ measure, series, range, columns, unloaded, todayMs 
   const touched = columnIndexAt(columns, timeMs);
   const newest = lows.findLastIndex(low => low !== null);
   const isUnloaded = Object.values(spanOf(touched)).some(edgeMs => spansHold(unloaded, edgeMs));
-  const { fromMs, toMs } = spanOf(newest >= 0 && touched > newest && !isUnloaded ? newest : touched);
+  const isJustAfter = newest >= 0 && touched > newest && timeMs - spanOf(newest).toMs <= series.freshMs;
+  const { fromMs, toMs } = spanOf(isJustAfter && !isUnloaded ? newest : touched);
 
   const summary = summarise(series, { fromMs, toMs });
   if (summary?.count === 1) return readPeak(measure, summary.min, todayMs);
