@@ -1,4 +1,5 @@
 import './preview';
 import './chartTouch';
 import './listTouch';
+import './doubleTap';
 import './layout';

@@ -9,6 +9,7 @@ function Step({ label, what, icon, onPress, style }) {
   return (
     <Touchable
       aria-label={`${label} ${what}`}
+      repeatable
       disabled={!onPress}
       style={[styles.step, style]}
       onPress={onPress}

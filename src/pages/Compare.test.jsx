@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeProviders } from '../../test/fakeProviders';
-import { actOn, openApp, press, setAutoRefresh, tap, textOf, wait } from '../../test/openApp';
+import { actOn, openApp, press, pressOn, setAutoRefresh, tap, textOf, wait } from '../../test/openApp';
 import { TEATIME_MS, withFakeClock } from '../../test/openStores';
 import { fixedGrid } from '../api/standIn/fixedGrid';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time';
@@ -51,7 +51,7 @@ test('any snapshot can be picked, and a stale value is not passed off as now', a
   await tap('tab-compare');
   await press('Snapshot');
   await tap('pick-snapshot');
-  await fireEvent.press(screen.getAllByTestId('snapshot-row')[1]);
+  await pressOn(screen.getAllByTestId('snapshot-row')[1]);
   await app.setConnected(false);
   await wait(6 * MINUTE_MS);
   expect(textOf('delta-demand')).toBe('−4.0 GW');

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Later } from '../components/Later';
@@ -80,14 +80,12 @@ function Screens() {
 export function Router() {
   const { isSample } = useServices();
   const accepted = useSettings(state => state.disclaimerAccepted);
-  const [acceptedAtLaunch] = useState(accepted);
   return (
-    <>
+    <TapShield>
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
       {isSample && <SampleLabel />}
       <ErrorBoundary>{accepted ? <Screens /> : <Disclaimer />}</ErrorBoundary>
-      {accepted && !acceptedAtLaunch && <TapShield />}
       <Toasts bottomPx={TAB_BAR_PX} />
-    </>
+    </TapShield>
   );
 }
