@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { App } from '../App';
 import { createLiveFeed } from '../src/api/liveFeed';
 import { fixedGrid } from '../src/api/standIn/fixedGrid';
@@ -51,6 +51,12 @@ export async function setAutoRefresh(label) {
   await tap('tab-settings');
   await press(label);
   await tap('tab-dashboard');
+}
+
+/** What a screen reader has been told since this was last called. */
+export function announced() {
+  const { mock } = AccessibilityInfo.announceForAccessibilityWithOptions;
+  return mock.calls.splice(0).map(([words]) => words);
 }
 
 export async function actOn(element, actionName) {

@@ -8,9 +8,9 @@ import { SPACE, themedStyles } from './theme';
 /** Something to know about the figures nearby, with its cause in `detail`. */
 export function Notice({ icon = 'information-outline', message, detail, onRetry }) {
   const styles = useStyles();
-  const live = useAnnouncement([message, detail].filter(Boolean).join(' '));
+  useAnnouncement([message, detail].filter(Boolean).join(' '));
   return (
-    <View style={styles.notice} {...live}>
+    <View style={styles.notice}>
       <Icon name={icon} />
       <View style={styles.words}>
         <Text variant="small">{message}</Text>

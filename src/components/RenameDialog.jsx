@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { labelLength, limitEdit, MAX_LABEL_CHARACTERS } from '../utils/label';
+import { useAnnouncement } from './announce';
 import { Dialog } from './Dialog';
 import { Row } from './layout';
 import { Text, useTypeStyle } from './Text';
@@ -13,6 +14,7 @@ export function RenameDialog({ label, error, onSave, onCancel }) {
   const [text, setText] = useState(label ?? '');
   const length = labelLength(text);
   const input = useRef(null);
+  useAnnouncement(error);
   // Android's Modal cannot take focus until it is shown, so `autoFocus` opens no keyboard there.
   const focus = () => input.current?.focus();
   return (
@@ -42,7 +44,7 @@ export function RenameDialog({ label, error, onSave, onCancel }) {
         onSubmitEditing={() => onSave(text)}
       />
       {error && (
-        <Text variant="small" tone="abnormal" role="alert">
+        <Text variant="small" tone="abnormal">
           {error}
         </Text>
       )}

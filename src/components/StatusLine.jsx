@@ -7,9 +7,9 @@ import { SPACE, themedStyles } from './theme';
 /** One line that is always there, so that nothing moves when it changes. With an `icon` it is a banner. */
 export function StatusLine({ icon, message }) {
   const styles = useStyles();
-  const live = useAnnouncement(icon && message);
+  useAnnouncement(icon && message);
   return (
-    <View testID="status" style={[styles.line, icon && styles.banner]} {...live}>
+    <View testID="status" style={[styles.line, icon && styles.banner]}>
       {icon && <Icon name={icon} size={14} tone="panel" />}
       <Text variant="status" tone={icon ? 'panel' : 'muted'} style={styles.words}>
         {message}

@@ -34,9 +34,9 @@ function Title({ title, icon, loading }) {
 }
 
 function Retry({ title, error, onRetry, style, before, after }) {
-  const live = useAnnouncement(`${title} is unavailable`);
+  useAnnouncement(`${title} is unavailable`);
   return (
-    <Touchable aria-label={`${title}: ${UNAVAILABLE}. ${error}`} style={style} onPress={onRetry} {...live}>
+    <Touchable aria-label={`${title}: ${UNAVAILABLE}. ${error}`} style={style} onPress={onRetry}>
       {before}
       <Text variant="badge" tone="pen">
         {UNAVAILABLE}

@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Text } from './Text';
 import { SPACE, themedStyles, TOUCH_PX } from './theme';
 import { Touchable } from './Touchable';
@@ -7,9 +7,7 @@ import { Touchable } from './Touchable';
 /** `action` is `{label, onPress}`. Without one, touches pass through. */
 export function Toast({ message, action }) {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <View style={[styles.toast, !action && styles.passive]}>
       <Text variant="small" tone="panel" style={styles.message}>

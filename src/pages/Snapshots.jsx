@@ -60,11 +60,14 @@ export function Snapshots({ navigation }) {
   const onOpen = useCallback(({ id }) => navigation.navigate('snapshot', { id }), [navigation]);
   const onDelete = useDelete();
 
-  const rename = typed =>
+  function rename(typed) {
+    // Cleared first, so that a second failure is announced too.
+    setRenaming({ ...renaming, error: null });
     snapshots.rename(renaming.id, typed).then(
       () => setRenaming(null),
       () => setRenaming({ ...renaming, error: storageFailure('Label not saved') }),
     );
+  }
 
   return (
     <Frame title="Snapshots">

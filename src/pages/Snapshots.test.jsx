@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { actOn, openApp, press, swipeAway, tap, textOf, wait } from '../../test/openApp';
+import { actOn, announced, openApp, press, swipeAway, tap, textOf, wait } from '../../test/openApp';
 import { withFakeClock } from '../../test/openStores';
 import { MINUTE_MS } from '../utils/time';
 
@@ -61,6 +61,7 @@ test('when storage fails, saving, deleting, undoing and renaming say so and lose
   await fireEvent.changeText(screen.getByLabelText('Label'), 'Calm');
   await press('Save');
   expect(textOf()).toContain('Label not saved');
+  expect(announced().at(-1)).toMatch(/^Label not saved/);
   app.storage.failWrites = false;
   await press('Save');
   expect(textOf(row())).toBe('Calm 14 Oct 2026, 18:00');
