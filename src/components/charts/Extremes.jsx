@@ -5,14 +5,27 @@ import { useColors } from '../theme';
 import { AxisLabel } from './Plot';
 
 const RING_PX = 9;
+const SUBJECT_RING_PX = 17;
 
 export const columnX = (plot, columns, index) =>
   clamp(plot.x.at(columnCentreMs(columns, index)), plot.left, plot.right);
 
-export function Ring({ xPx, yPx }) {
-  const { ink } = useColors();
+export function Ring({ xPx, yPx, sizePx = RING_PX, tone = 'ink', ...props }) {
+  const place = { left: xPx - sizePx / 2, top: yPx - sizePx / 2, width: sizePx, height: sizePx };
+  return <View style={[styles.ring, place, { borderColor: useColors()[tone] }]} {...props} />;
+}
+
+/** Points out the reading that a headline gives. */
+export function SubjectMark({ plot, columns, reading }) {
+  const xPx = columnX(plot, columns, columnIndexAt(columns, reading.timeMs));
   return (
-    <View style={[styles.ring, { left: xPx - RING_PX / 2, top: yPx - RING_PX / 2, borderColor: ink }]} />
+    <Ring
+      testID="mark-subject"
+      xPx={xPx}
+      yPx={plot.y.at(reading.value)}
+      sizePx={SUBJECT_RING_PX}
+      tone="pen"
+    />
   );
 }
 
@@ -45,9 +58,7 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   ring: {
     position: 'absolute',
-    width: RING_PX,
-    height: RING_PX,
-    borderRadius: RING_PX,
+    borderRadius: SUBJECT_RING_PX,
     borderWidth: 1.5,
     pointerEvents: 'none',
   },

@@ -1,53 +1,56 @@
 import { useId } from 'react';
 import { Defs, Line, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { PATH_UNITS_PER_PX } from '../../utils/chart/linePath';
-import { clamp } from '../../utils/chart/scale';
 import { frequencyStatus, NOMINAL_MILLIHZ, NORMAL_MILLIHZ, STATUTORY_MILLIHZ } from '../../utils/frequency';
 import { MINUTE_MS } from '../../utils/time';
 import { useColors } from '../theme';
+import { EdgeLines, edgesInView } from './StatutoryEdges';
 import { BandDots, Trace } from './Trace';
 
 // One language on every frequency chart: Normal is a green band and a green trace, and what leaves it is amber or red.
 
 const BANDS_DOWNWARDS = ['abnormal', 'alert', 'normal', 'alert', 'abnormal'];
-const EDGES_DOWNWARDS = [STATUTORY_MILLIHZ[1], NORMAL_MILLIHZ[1], NORMAL_MILLIHZ[0], STATUTORY_MILLIHZ[0]];
-const KEY_PX = 3;
+/** With less room than this for each reading, dots on the Normal ones would only thicken the line. */
+const DOT_ROOM_PX = 1.5;
 /** Columns wider than this merge into a slab. */
 const SLAB_COLUMN_MS = 15 * MINUTE_MS;
 
 /** The `{status, topPx, bottomPx}` of each band that is in view. */
-function bandsInView({ y, bottom }) {
-  const edges = [0, ...EDGES_DOWNWARDS.map(milliHz => clamp(y.at(milliHz), 0, bottom)), bottom];
+function bandsInView(plot) {
+  const { y, bottom } = plot;
+  const [lowPx, highPx] = STATUTORY_MILLIHZ.map(milliHz =>
+    edgesInView(plot).includes(milliHz) ? y.at(milliHz) : null,
+  );
+  const edges = [0, highPx ?? 0, y.at(NORMAL_MILLIHZ[1]), y.at(NORMAL_MILLIHZ[0]), lowPx ?? bottom, bottom];
   return BANDS_DOWNWARDS.map((status, i) => ({ status, topPx: edges[i], bottomPx: edges[i + 1] })).filter(
     band => band.bottomPx > band.topPx,
   );
 }
 
 /** `fills` gives a colour for each status that is to be shaded. */
-export function BandShading({ plot, fills, widthPx = plot.right - plot.left, name = 'shade' }) {
+export function BandShading({ plot, fills }) {
   return bandsInView(plot)
     .filter(({ status }) => fills[status])
     .map(({ status, topPx, bottomPx }) => (
       <Rect
         key={topPx}
-        testID={`${name}-${status}`}
+        testID={`shade-${status}`}
         x={plot.left}
         y={topPx}
-        width={widthPx}
+        width={plot.right - plot.left}
         height={bottomPx - topPx}
         fill={fills[status]}
       />
     ));
 }
 
-/** The bands, with a key to them down the axis. `highlight` is an excursion to pick out. */
+/** The bands. `highlight` is an excursion to pick out. */
 export function FrequencyBackdrop({ plot, highlight }) {
   const colors = useColors();
   const [fromPx, toPx] = highlight ? [highlight.firstMs, highlight.lastMs].map(plot.x.at) : [];
   return (
     <>
       <BandShading plot={plot} fills={{ normal: colors.normalWash, abnormal: colors.abnormalWash }} />
-      <BandShading plot={plot} fills={colors.trace} widthPx={KEY_PX} name="key" />
       {highlight && (
         <Rect
           x={fromPx - 1}
@@ -103,15 +106,16 @@ export function BandedTrace({ plot, columns, inks, widthPx }) {
   );
 }
 
-/** The trace and the three lines. A dot tips whatever leaves Normal, or every reading where each has a column. */
+/** The trace and the bands' lines. A dot tips whatever leaves Normal, or every reading where there is room. */
 export function FrequencyMarks({ plot, columns }) {
   const colors = useColors();
   const isEveryReading = columns.columnMs === columns.stepMs;
   const inks =
     columns.columnMs > SLAB_COLUMN_MS ? { ...colors.trace, normal: colors.normalSlab } : colors.trace;
+  const hasRoom = isEveryReading && columns.columnMs * plot.x.slope >= DOT_ROOM_PX;
   const dottedBand = milliHz => {
     const status = frequencyStatus(milliHz);
-    return isEveryReading || status !== 'normal' ? status : null;
+    return hasRoom || status !== 'normal' ? status : null;
   };
   // A pen as wide as a column leaves no stripes between neighbours.
   const widthPx = isEveryReading ? 1.25 : Math.max(1, columns.columnMs * plot.x.slope);
@@ -119,6 +123,7 @@ export function FrequencyMarks({ plot, columns }) {
     <>
       <BandedTrace plot={plot} columns={columns} inks={inks} widthPx={widthPx} />
       <ReferenceLines plot={plot} />
+      <EdgeLines plot={plot} />
       <BandDots
         columns={columns}
         plot={plot}

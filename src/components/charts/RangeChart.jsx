@@ -1,20 +1,21 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { columnWidthMs, foldColumns } from '../../utils/chart/columns';
 import { describeExtreme, describeRange } from '../../utils/chart/describe';
 import { clamp } from '../../utils/chart/scale';
 import { roundAxis } from '../../utils/chart/valueAxis';
+import { readingAt } from '../../utils/statistics';
+import { isInRange } from '../../utils/time';
 import { Row } from '../layout';
+import { useChartRoomPx } from '../LeadAndRest';
 import { Text } from '../Text';
 import { SPACE, useColors } from '../theme';
-import { Extremes } from './Extremes';
+import { Extremes, SubjectMark } from './Extremes';
 import { AxisLabel, ChartView, Plot, useAxisMetrics, useChartWidth, usePlot } from './Plot';
 import { Scrubber } from './Scrubber';
 import { Trace } from './Trace';
 
-/** The status bar, header, headline, range selector and time axis, which share the first screen with a chart. */
-const OTHER_CONTENT_PX = 350;
-const MIN_HEIGHT_PX = 180;
+const MIN_HEIGHT_PX = 130;
 
 function PlainMarks({ plot, columns }) {
   return <Trace columns={columns} x={plot.x} y={plot.y} color={useColors().pen} widthPx={1.5} />;
@@ -22,14 +23,15 @@ function PlainMarks({ plot, columns }) {
 
 /**
  * A series over a range, with its extremes marked and a readout for a touch. `measure` says what is drawn:
- * `{name, unit, seconds?, bandName?(value), axis?(low, high), maxHeightPx?, Backdrop?, Marks?}`.
+ * `{name, unit, seconds?, bandName?(value), axis?(low, high), maxHeightPx?, maxColumns?, Backdrop?, Marks?, Labels?}`.
+ * Columns are a pixel wide unless `maxColumns` allows more. `subjectMs` is a reading to point out.
  * `when` names the range, and a change of it clears the readout. For `peaks` and `onOpen`, see Scrubber.
  */
 export const RangeChart = memo(function RangeChart(props) {
   const { measure, when, series, range, summary, unloaded, todayMs, emptyText, peaks, onOpen, highlight } =
     props;
-  const { unit, maxHeightPx = 220, Backdrop, Marks = PlainMarks } = measure;
-  const heightPx = clamp(useWindowDimensions().height - OTHER_CONTENT_PX, MIN_HEIGHT_PX, maxHeightPx);
+  const { unit, maxHeightPx = 220, Backdrop, Marks = PlainMarks, Labels } = measure;
+  const heightPx = clamp(useChartRoomPx(), MIN_HEIGHT_PX, maxHeightPx);
   const [widthPx, onLayout] = useChartWidth();
   const low = summary?.min.value;
   const high = summary?.max.value;
@@ -41,8 +43,9 @@ export const RangeChart = memo(function RangeChart(props) {
   );
   const plot = usePlot({ range, axis, widthPx, heightPx, padPx: useAxisMetrics().linePx + 10 });
   const lengthMs = range.toMs - range.fromMs;
-  const columnMs = columnWidthMs(lengthMs, lengthMs * plot.x.slope, series.stepMs);
+  const columnMs = columnWidthMs(lengthMs, measure.maxColumns ?? lengthMs * plot.x.slope, series.stepMs);
   const columns = useMemo(() => foldColumns(series, range, columnMs), [series, range, columnMs]);
+  const subject = props.subjectMs && readingAt(series, props.subjectMs);
 
   return (
     <ChartView
@@ -67,6 +70,10 @@ export const RangeChart = memo(function RangeChart(props) {
         >
           <Marks plot={plot} columns={columns} />
         </Plot>
+        {Labels && summary && <Labels plot={plot} summary={summary} />}
+        {subject && isInRange(range, subject.timeMs) && (
+          <SubjectMark plot={plot} columns={columns} reading={subject} />
+        )}
         {summary ? (
           <Extremes
             plot={plot}

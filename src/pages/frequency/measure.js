@@ -1,9 +1,10 @@
+import { EdgeLabels } from '../../components/charts/StatutoryEdges';
 import { FrequencyBackdrop, FrequencyMarks } from '../../components/charts/FrequencyMarks';
 import { frequencyAxis } from '../../utils/chart/valueAxis';
 import { frequencyStatus, STATUS_NAMES } from '../../utils/frequency';
 import { HERTZ } from '../../utils/units';
 
-/** For the range chart and the close-up alike (see components/charts/RangeChart.jsx). */
+/** See components/charts/RangeChart.jsx. */
 export const FREQUENCY_MEASURE = {
   name: 'Frequency',
   unit: HERTZ,
@@ -14,4 +15,8 @@ export const FREQUENCY_MEASURE = {
   axis: frequencyAxis,
   Backdrop: FrequencyBackdrop,
   Marks: FrequencyMarks,
+  Labels: EdgeLabels,
 };
+
+/** A column for each reading, up to four hours of them. */
+export const CLOSE_UP_MEASURE = { ...FREQUENCY_MEASURE, maxColumns: 960 };
