@@ -11,7 +11,9 @@ const tileOrder = () => screen.getAllByTestId(/^tile-/).map(tile => tile.props.t
 test('1. Fresh install, online: all seven tiles have values and "as of" times', async () => {
   await openApp();
   expect(textOf('tile-demand')).toBe('Demand 24.0 GW as of 18:00');
-  expect(textOf('tile-frequency')).toContain('49.750 Hz Alert as of 18:00:30 · 0 s ago');
+  expect(textOf('tile-frequency')).toContain(
+    '49.750 Hz Alert Routine, not an official warning as of 18:00:30 · 0 s ago',
+  );
   expect(textOf('tile-carbon')).toBe('Carbon intensity 120 gCO₂/kWh as of 18:00 estimated Low');
   expect(textOf('tile-generation')).toContain(
     '75.0% low-carbon as of 18:00 estimated Wind 41.7% Solar 8.3% Gas 25.0%',
@@ -40,7 +42,9 @@ test('3. Cached data, offline: cached values and "Showing data from 10:00"', asy
   await app.restart({ afterMs: HOUR_MS });
   expect(screen.getByText('Showing data from 10:00')).toBeOnTheScreen();
   expect(textOf('tile-demand')).toBe('Demand 24.0 GW as of 10:00');
-  expect(textOf('tile-frequency')).toContain('49.750 Hz Alert as of 10:00:00 · 1 h ago Stale');
+  expect(textOf('tile-frequency')).toContain(
+    '49.750 Hz Alert Routine, not an official warning as of 10:00:00 · 1 h ago Stale',
+  );
   expect(textOf()).not.toContain('Unavailable');
 });
 

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NO_VALUE } from '../utils/formatNumber';
 import { Badge, EstimatedBadge, StaleBadge, StatusBadge } from './Badge';
 import { Figure } from './Figure';
@@ -9,6 +9,7 @@ import { useColors } from './theme';
 /**
  * The parts of a headline: `{shown, meaning, note, estimated, stale, muted, past}`. `shown` is a Figure's props, or null.
  * `meaning` is a `label` with a frequency `status` or a carbon `band`. `note` is its time, or why there is none.
+ * An `age` is an element that keeps itself up to date.
  */
 
 export const HeadlineFigure = ({ headline: { shown, muted }, variant }) => (
@@ -25,11 +26,12 @@ export function Meaning({ headline: { meaning, muted, past } }) {
   );
 }
 
-export function Qualifiers({ headline: { note, estimated, stale }, style }) {
+export function Qualifiers({ headline: { note, estimated, stale }, age, style }) {
   return (
     <Row style={[styles.qualifiers, style]}>
       <Text variant="note" tone="muted">
         {note}
+        {age && <> · {age}</>}
       </Text>
       {estimated && <EstimatedBadge />}
       {stale && <StaleBadge />}
@@ -38,16 +40,28 @@ export function Qualifiers({ headline: { note, estimated, stale }, style }) {
 }
 
 /** A large figure beside what it means, over its time. */
-export function Headline({ headline, variant }) {
+export function Headline({ headline, age, variant }) {
   return (
     <>
-      <Row spread>
+      <Row spread style={styles.tight}>
         <HeadlineFigure headline={headline} variant={variant} />
-        <Meaning headline={headline} />
+        <View style={styles.meaning}>
+          <Meaning headline={headline} />
+          {headline.meaning?.status === 'alert' && (
+            <Text variant="fine" tone="muted" style={styles.aside}>
+              {'Routine, not an\nofficial warning'}
+            </Text>
+          )}
+        </View>
       </Row>
-      <Qualifiers headline={headline} />
+      <Qualifiers headline={headline} age={age} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ qualifiers: { columnGap: 6, rowGap: 0 } });
+const styles = StyleSheet.create({
+  qualifiers: { columnGap: 6, rowGap: 0 },
+  tight: { columnGap: 2 },
+  meaning: { alignItems: 'center' },
+  aside: { textAlign: 'center' },
+});

@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import { useAnnouncement } from './announce';
-import { HeadlineFigure, Meaning, Qualifiers } from './Headline';
+import { Headline, HeadlineFigure, Meaning, Qualifiers } from './Headline';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -29,6 +29,9 @@ function Title({ title, icon, loading }) {
       <Text variant="label" tone="muted" style={styles.shrink}>
         {title}
       </Text>
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" size={16} tone="pen" />
+      </View>
     </View>
   );
 }
@@ -105,11 +108,13 @@ export function RowTile({ testID, headline, sentence, onOpen, children, ...state
   );
 }
 
-/** The large tile. `caption` stands over `children`, a picture `pictureHeightPx` tall whose place a failure takes. */
+/** The large tile, with a `remark` beside its title. `caption` stands over `children`, a picture `pictureHeightPx` tall whose place a failure takes. */
 export function HeroTile({
   testID,
   headline,
+  age,
   sentence,
+  remark,
   caption,
   pictureHeightPx,
   onOpen,
@@ -122,13 +127,9 @@ export function HeroTile({
       <Touchable aria-label={sentence} style={[styles.body, styles.hero]} onPress={onOpen}>
         <Row spread>
           <Title {...state} />
-          <Icon name="chevron-right" size={16} tone="muted" />
+          {remark}
         </Row>
-        <Row spread>
-          <HeadlineFigure headline={headline} variant="hero" />
-          <Meaning headline={headline} />
-        </Row>
-        <Qualifiers headline={headline} />
+        <Headline headline={headline} age={age} variant="hero" />
         <View style={styles.caption}>{caption}</View>
         {!state.error && children}
       </Touchable>
@@ -154,6 +155,7 @@ const useStyles = themedStyles(colors => ({
   hero: { paddingTop: SPACE.s },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
   icon: { width: 16, height: 16, alignItems: 'center', justifyContent: 'center' },
+  chevron: { marginLeft: -6, marginRight: -4 },
   spinner: { transform: [{ scale: 0.7 }] },
   shrink: { flexShrink: 1 },
   picture: { marginTop: SPACE.xs },

@@ -97,6 +97,7 @@ export const TYPE = {
   status: { fontSize: 12, lineHeight: 16, maxScale: 1.3 },
   readoutTime: { fontSize: 12, lineHeight: 16, maxScale: 1.1 },
   axis: { fontSize: 11, lineHeight: 14, fontFamily: MONO, maxScale: 1.3 },
+  fine: { fontSize: 11, lineHeight: 14, maxScale: 1.5 },
   tab: { fontSize: 11, lineHeight: 14, fontWeight: '600', maxScale: 1.15 },
 };
 

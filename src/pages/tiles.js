@@ -3,7 +3,7 @@ import { frequencyStatus, STATUS_NAMES } from '../utils/frequency';
 
 /**
  * A tile for each feed, which is also its detail screen's route. `words` finish the headline's phrase.
- * `meaning(stored)` is a `label` with a frequency `status` or a carbon `band`. A `live` one shows its age.
+ * `meaning(stored)` is a `label` with a frequency `status` or a carbon `band`. A `live` one is large, and shows its age.
  */
 export const TILES = {
   demand: { title: 'Demand', icon: 'home-lightning-bolt-outline' },

@@ -1,8 +1,7 @@
+import { useChangeAnnouncement } from '../../components/announce';
 import { formatAsOf, present, rowValue, toPhrase } from '../../stores/conditions';
 import { FEEDS } from '../../stores/feeds';
-import { useClock, useFeed, useSettings, useToday } from '../../stores/hooks';
-import { formatAge } from '../../utils/formatTime';
-import { ageSeconds } from '../../utils/freshness';
+import { useFeed, useSettings, useToday } from '../../stores/hooks';
 import { TILES } from '../tiles';
 
 export function whyNothing({ error, offline, loading, waiting, lastSuccessMs }) {
@@ -10,39 +9,38 @@ export function whyNothing({ error, offline, loading, waiting, lastSuccessMs }) 
   return error || offline || lastSuccessMs === null ? 'No data yet' : 'Nothing published lately';
 }
 
-function TickingAge({ timeMs }) {
-  return useClock(state => ` · ${formatAge(ageSeconds(timeMs, state.nowMs))}`);
-}
-
-/** A feed's state, with its newest value as a `headline` (components/Headline.jsx) and as a spoken `sentence`. */
-export function useHeadline(feedId) {
-  const state = useFeed(feedId);
-  const todayMs = useToday();
-  const demandUnit = useSettings(settings => settings.demandUnit);
+function describeNewest(feedId, state, { todayMs, demandUnit }) {
   const feed = FEEDS[feedId];
   const tile = TILES[feedId];
   const { latest, stale, muted } = state;
 
   if (!latest) {
     const note = whyNothing(state);
-    return { ...state, sentence: `${tile.title}: ${note}`, headline: { shown: null, note } };
+    return { sentence: `${tile.title}: ${note}`, headline: { shown: null, note } };
   }
 
   const { stored, timeMs, estimated } = rowValue(feed, latest);
   const { figure, unit, words = tile.words } = present(feed, stored, demandUnit);
   const shown = { figure, unit, words };
   const meaning = tile.meaning?.(stored);
-  const asOf = [formatAsOf(feed, timeMs, todayMs), feed.shortfall(latest.values)].filter(Boolean).join(' · ');
-  const spoken = [stale && 'stale', toPhrase(shown), meaning?.label, estimated && 'estimated', asOf];
-  const note = (
-    <>
-      {asOf}
-      {tile.live && <TickingAge timeMs={timeMs} />}
-    </>
-  );
+  const note = [formatAsOf(feed, timeMs, todayMs), feed.shortfall(latest.values)].filter(Boolean).join(' · ');
+  const spoken = [stale && 'stale', toPhrase(shown), meaning?.label, estimated && 'estimated', note];
   return {
-    ...state,
     sentence: `${tile.title}: ${spoken.filter(Boolean).join(', ')}`,
     headline: { shown, meaning, note, estimated, stale, muted },
   };
+}
+
+/**
+ * A feed's state, with its newest value as a `headline` (components/Headline.jsx) and as a spoken `sentence`.
+ * A screen reader hears that when a status changes or turns stale, but not for every new reading.
+ */
+export function useHeadline(feedId) {
+  const state = useFeed(feedId);
+  const todayMs = useToday();
+  const demandUnit = useSettings(settings => settings.demandUnit);
+  const { headline, sentence } = describeNewest(feedId, state, { todayMs, demandUnit });
+  const status = headline.meaning?.status;
+  useChangeAnnouncement(status && (state.stale ? 'stale' : status), sentence);
+  return { ...state, headline, sentence };
 }
