@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { SPACE, themedStyles, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-export function Button({ label, primary = false, busy = false, style, ...props }) {
+export function Button({ label, icon, primary = false, busy = false, style, ...props }) {
   const styles = useStyles();
   const colors = useColors();
   const tone = primary ? 'panel' : 'pen';
@@ -17,6 +17,7 @@ export function Button({ label, primary = false, busy = false, style, ...props }
       {...props}
     >
       {busy && <ActivityIndicator color={colors[tone]} />}
+      {icon && <Icon name={icon} tone={tone} />}
       <Text variant="strong" tone={tone} style={styles.label}>
         {label}
       </Text>

@@ -7,14 +7,14 @@ import { ScrollLockContext } from './scrollLock';
 import { Text } from './Text';
 import { HEADER_PX, SPACE, themedStyles, useColors } from './theme';
 
-const MAX_CONTENT_PX = 640;
+const MAX_CONTENT_PX = 760;
 
 /** The header, with a line of `status` under it, over whatever scrolls. */
-export function Frame({ title, onBack, action, status, children }) {
+export function Frame({ testID, title, onBack, action, status, children }) {
   const styles = useScreenStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View testID={testID} style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <HeaderSlotHost>
         <View style={styles.header}>
           {onBack && <IconButton label="Back" icon="arrow-left" onPress={onBack} />}
@@ -30,13 +30,10 @@ export function Frame({ title, onBack, action, status, children }) {
   );
 }
 
-/** A scrolling page. With `onBack` it covers the tab bar, so it keeps clear of the home bar itself. */
-export function Screen({ onRefresh, stickyIndex, dense = false, children, ...frame }) {
-  const styles = useScreenStyles();
+/** The `refreshControl` for a list or a page. */
+export function usePullToRefresh(onRefresh) {
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
   const [pulled, setPulled] = useState(false);
-  const [locked, setLocked] = useState(false);
 
   async function onPull() {
     setPulled(true);
@@ -44,6 +41,25 @@ export function Screen({ onRefresh, stickyIndex, dense = false, children, ...fra
     setPulled(false);
   }
 
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={pulled}
+        onRefresh={onPull}
+        tintColor={colors.pen}
+        colors={[colors.pen]}
+        progressBackgroundColor={colors.panel}
+      />
+    )
+  );
+}
+
+/** A scrolling page. With `onBack` it covers the tab bar, so it keeps clear of the home bar itself. */
+export function Screen({ onRefresh, stickyIndex, dense = false, children, ...frame }) {
+  const styles = useScreenStyles();
+  const { bottom } = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const [locked, setLocked] = useState(false);
   return (
     <Frame {...frame}>
       <ScrollLockContext value={setLocked}>
@@ -56,17 +72,7 @@ export function Screen({ onRefresh, stickyIndex, dense = false, children, ...fra
             dense && styles.dense,
             frame.onBack && { paddingBottom: SPACE.xl + bottom },
           ]}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={pulled}
-                onRefresh={onPull}
-                tintColor={colors.pen}
-                colors={[colors.pen]}
-                progressBackgroundColor={colors.panel}
-              />
-            )
-          }
+          refreshControl={refreshControl}
         >
           {children}
         </ScrollView>

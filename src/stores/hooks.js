@@ -37,6 +37,14 @@ export function useFeedError(feedId) {
   return useOffline() ? null : (fault ?? lastError);
 }
 
+/** The time of a feed's newest row, or null. */
+export const useNewestMs = feedId => useCache(state => state.status[feedId].latest?.timeMs ?? null);
+
+export function useStale(feedId) {
+  const newestMs = useNewestMs(feedId);
+  return useClock(state => newestMs !== null && isStale(FEEDS[feedId], newestMs, state.nowMs));
+}
+
 /** A feed's newest row and how far to trust it. */
 export function useFeed(feedId) {
   const feed = FEEDS[feedId];
@@ -46,7 +54,7 @@ export function useFeed(feedId) {
   );
   const offline = useOffline();
   const error = useFeedError(feedId);
-  const stale = useClock(state => latest !== null && isStale(feed, latest.timeMs, state.nowMs));
+  const stale = useStale(feedId);
   return { latest, lastSuccessMs, error, offline, loading, waiting, stale, muted: stale || error !== null };
 }
 

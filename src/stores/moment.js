@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { floorTo, HALF_HOUR_MS } from '../utils/time';
 import { rowsIn } from './cache/chunks';
 import { FEEDS } from './feeds';
-import { useCache } from './hooks';
+import { useNewestMs } from './hooks';
 import { useChunks, useFixedLoad, useRangeEnd, useUnloaded } from './rangeHooks';
 
 /** The slots that may speak for a moment. */
@@ -25,7 +25,7 @@ export const nearestRow = (feed, chunks, timeMs) =>
 export function useEarlierRow(feedId, agoMs, focused) {
   const feed = FEEDS[feedId];
   const nowMs = useRangeEnd(feedId);
-  const timeMs = (useCache(state => state.status[feedId].latest?.timeMs) ?? nowMs) - agoMs;
+  const timeMs = (useNewestMs(feedId) ?? nowMs) - agoMs;
   const range = useMemo(() => rangeAround(feed, timeMs), [feed, timeMs]);
   const load = useFixedLoad(feedId, rangeToLoad(range), focused);
   const row = nearestRow(feed, useChunks(feedId, range), timeMs);

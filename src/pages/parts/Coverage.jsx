@@ -1,7 +1,7 @@
 import { LoadProgress } from '../../components/LoadProgress';
 import { Notice } from '../../components/Notice';
 import { FEEDS } from '../../stores/feeds';
-import { useCache, useFeedError, useOffline, useServices } from '../../stores/hooks';
+import { useFeedError, useNewestMs, useOffline, useServices } from '../../stores/hooks';
 import { useRangeEnd } from '../../stores/rangeHooks';
 import { describeCoverage } from '../../utils/coverage';
 
@@ -18,11 +18,11 @@ export function Coverage({ feedId, range, name, noun, summary, unloaded, load, d
   const feedError = useFeedError(feedId);
   const { stepMs, spot } = FEEDS[feedId];
   const nowMs = useRangeEnd(feedId);
-  const newestMs = useCache(state => state.status[feedId].latest?.timeMs);
+  const newestMs = useNewestMs(feedId);
   const count = summary?.count ?? 0;
   const { loaded, loadedShare, gaps } = describeCoverage(
     { range, name, noun, stepMs },
-    { count, unloaded, nowMs, dueMs: dueMs ?? Math.max(nowMs - stepMs, (!spot && newestMs) || 0) },
+    { count, unloaded, nowMs, dueMs: dueMs ?? Math.max(nowMs - stepMs, spot ? 0 : newestMs) },
   );
   const retry = () => manual.retry(feedId);
 
