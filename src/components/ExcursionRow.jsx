@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { worstStatus } from '../utils/excursions';
-import { formatDuration, formatMoment } from '../utils/formatTime';
+import { describeLength, SIDE_WORDS, worstStatus } from '../utils/excursions';
+import { formatMoment } from '../utils/formatTime';
 import { STATUS_NAMES } from '../utils/frequency';
 import { formatQuantity, HERTZ } from '../utils/units';
 import { StatusBadge } from './Badge';
@@ -11,23 +11,23 @@ import { Text } from './Text';
 import { SPACE, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-const SIDES = { low: 'below 49.8', high: 'above 50.2' };
-
-export const ExcursionRow = memo(function ExcursionRow({ excursion, ongoing, todayMs, onOpen }) {
+/** `kind` says how far its length is known (utils/excursions.js). */
+export const ExcursionRow = memo(function ExcursionRow({ excursion, kind, todayMs, onOpen }) {
   const styles = useStyles();
   const { extreme, side, outsideSeconds } = excursion;
   const status = worstStatus(excursion);
   const reading = formatQuantity(extreme.value, HERTZ);
   const time = formatMoment(extreme.timeMs, todayMs, { seconds: true });
-  const duration = formatDuration(outsideSeconds);
-  const where = `${SIDES[side]}${ongoing ? ', ongoing' : ''}`;
+  const duration = describeLength(outsideSeconds, kind);
+  const ongoing = kind === 'ongoing';
+  const where = `${SIDE_WORDS[side]}${ongoing ? ', ongoing' : ''}`;
   return (
     <Touchable
       testID="excursion"
       aria-label={`${STATUS_NAMES[status]}: reached ${reading} at ${time}, and spent ${duration} ${where}.`}
       accessibilityHint="Opens the close-up"
       style={styles.row}
-      onPress={() => onOpen(extreme.timeMs)}
+      onPress={() => onOpen(extreme)}
     >
       <View style={styles.lines}>
         <Row spread>

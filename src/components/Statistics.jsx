@@ -21,7 +21,7 @@ const Statistic = memo(function Statistic({ testID, name, value, timeMs, unit, t
       testID={testID}
       accessible
       style={[styles.cell, { flexBasis }]}
-      {...(opens && { accessibilityHint: 'Opens the close-up', onPress: () => onOpen(timeMs) })}
+      {...(opens && { accessibilityHint: 'Opens the close-up', onPress: () => onOpen({ timeMs, value }) })}
     >
       <Text variant="note" tone="muted">
         {name}
@@ -42,7 +42,7 @@ const Statistic = memo(function Statistic({ testID, name, value, timeMs, unit, t
 
 /**
  * The low, high and mean of a `summary` (utils/statistics.js), named by `names`; dashes when it is null.
- * With `onOpen(timeMs)`, the low and the high can be pressed.
+ * With `onOpen(reading)`, the low and the high can be pressed.
  */
 export function Statistics({ summary, names, ...shared }) {
   return (

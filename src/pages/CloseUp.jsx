@@ -1,104 +1,73 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { RangeChart } from '../components/charts/RangeChart';
-import { Headline } from '../components/Headline';
+import { Choice } from '../components/Choice';
 import { Panel } from '../components/layout';
+import { LeadAndRest } from '../components/LeadAndRest';
 import { Screen } from '../components/Screen';
 import { Stepper } from '../components/Stepper';
 import { SPACE } from '../components/theme';
 import { useToday } from '../stores/hooks';
-import { useFixedLoad, useReadings, useRollingRange } from '../stores/rangeHooks';
-import { closeUpRange, excursionAt } from '../utils/excursions';
-import { formatNumber } from '../utils/formatNumber';
+import { WIDTHS } from '../utils/closeUp';
 import { formatClock, formatDate } from '../utils/formatTime';
-import { rangeById } from '../utils/ranges';
-import { readingAt } from '../utils/statistics';
-import { DAY_MS } from '../utils/time';
-import { formatFigure, HERTZ } from '../utils/units';
+import { CloseUpHeadline } from './frequency/CloseUpHeadline';
 import { ExcursionFigures } from './frequency/ExcursionFigures';
-import { useExcursions } from './frequency/excursionHooks';
-import { FREQUENCY_MEASURE } from './frequency/measure';
+import { CLOSE_UP_MEASURE } from './frequency/measure';
+import { useCloseUp } from './frequency/useCloseUp';
 import { Coverage, whyEmpty } from './parts/Coverage';
-import { DataStatus } from './parts/DataStatus';
-import { TILES } from './tiles';
+import { FeedState, useFeedFrame } from './parts/FeedFrame';
 
-/** An excursion that began before the period is still shown whole. */
-const LOOK_BACK_MS = DAY_MS;
+const WIDTH_OPTIONS = WIDTHS.map(width => ({
+  value: width.lengthMs,
+  label: width.label,
+  spoken: width.name,
+  testID: `width-${width.id}`,
+}));
 
-/** The reading at a moment, its excursion if it has one, and the period's excursions either side of it. */
-function useMoment({ periodId, timeMs }) {
-  const period = rangeById(periodId);
-  const periodRange = useRollingRange('frequency', period.lengthMs);
-  // The period rolls on, and can leave behind the moment that is still on screen.
-  const range = useMemo(
-    () => ({ ...periodRange, fromMs: Math.min(periodRange.fromMs, timeMs) - LOOK_BACK_MS }),
-    [periodRange, timeMs],
-  );
-  const { series, summary } = useReadings('frequency', 'milliHz', range);
-  const { excursions, peaks } = useExcursions(summary);
-  const value = readingAt(series, timeMs)?.value;
-  const excursion = excursionAt(excursions, { timeMs, value });
-  const inPeriod = excursions.filter(({ lastMs }) => lastMs >= periodRange.fromMs);
-  const startMs = excursion?.firstMs ?? timeMs;
-  const place = inPeriod.indexOf(excursion) + 1;
-  // No-break spaces, so that large text wraps before "in" and not inside "24 h".
-  const within = `in ${period.label}`.replace(/ /g, '\u00A0');
-  return {
-    value,
-    excursion,
-    peaks,
-    endMs: range.toMs,
-    position: place > 0 ? `${formatNumber(place)} of ${formatNumber(inPeriod.length)} ${within}` : null,
-    previous: inPeriod.findLast(({ firstMs }) => firstMs < startMs),
-    next: inPeriod.find(({ firstMs }) => firstMs > startMs),
-  };
-}
+const describeWindow = (picked, width) =>
+  picked
+    ? `for ${width.name} around ${formatDate(picked.timeMs)}, ${formatClock(picked.timeMs, { seconds: true })}`
+    : `over the last ${width.name}`;
 
+/** Every reading around the `picked` one or, with none, up to now. */
 export function CloseUp({ navigation, route }) {
-  const { timeMs } = route.params;
+  const { picked } = route.params;
   const todayMs = useToday();
-  const { value, excursion, peaks, endMs, position, previous, next } = useMoment(route.params);
-  const { fromMs, toMs } = closeUpRange(timeMs, excursion, endMs);
-  const range = useMemo(() => ({ fromMs, toMs }), [fromMs, toMs]);
-  const load = useFixedLoad('frequency', range, useIsFocused());
-  const readings = useReadings('frequency', 'milliHz', range);
-  const moment = `${formatDate(timeMs)}, ${formatClock(timeMs, { seconds: true })}`;
-  const stepTo = target => target && (() => navigation.setParams({ timeMs: target.extreme.timeMs }));
+  const [widthMs, setWidthMs] = useState(WIDTHS[0].lengthMs);
+  const width = WIDTHS.find(({ lengthMs }) => lengthMs === widthMs);
+  const closeUp = useCloseUp(route.params, widthMs);
+  const { excursion, kind, readings, load, position, previous, next } = closeUp;
+  const stepTo = target => target && (() => navigation.setParams({ picked: target.extreme }));
 
-  const headline = {
-    shown: value === undefined ? null : { figure: formatFigure(value, HERTZ), unit: HERTZ.symbol },
-    meaning: value === undefined ? null : TILES.frequency.meaning(value),
-    note: moment,
-    past: true,
-  };
+  // The steps come first, so that they stay under the finger whatever each excursion has to say.
+  const lead = (
+    <Panel style={styles.lead}>
+      <Stepper what="excursion" position={position} onPrevious={stepTo(previous)} onNext={stepTo(next)} />
+      <CloseUpHeadline closeUp={closeUp} picked={picked} />
+    </Panel>
+  );
   return (
-    <Screen
-      title="Close-up"
-      status={<DataStatus feedIds={['frequency']} />}
-      onBack={() => navigation.goBack()}
-    >
-      <View testID="close-up" style={styles.panels}>
+    <Screen testID="close-up" {...useFeedFrame('frequency', picked ? 'Close-up' : 'Close-up of now')}>
+      <FeedState feedId="frequency" />
+      <LeadAndRest lead={lead}>
         <Panel>
-          <View accessible>
-            <Headline headline={headline} variant="figure" />
-          </View>
+          <Choice label="Width" options={WIDTH_OPTIONS} value={widthMs} onChange={setWidthMs} />
           <RangeChart
             {...readings}
-            measure={FREQUENCY_MEASURE}
-            when={`around ${moment}`}
+            measure={CLOSE_UP_MEASURE}
+            when={describeWindow(picked, width)}
             todayMs={todayMs}
             emptyText={whyEmpty({ ...readings, load })}
-            peaks={peaks}
+            peaks={closeUp.peaks}
             highlight={excursion}
+            subjectMs={closeUp.reading?.timeMs}
           />
-          <Stepper what="excursion" position={position} onPrevious={stepTo(previous)} onNext={stepTo(next)} />
-          <Coverage {...readings} load={load} />
+          <Coverage {...readings} load={load} dueMs={closeUp.newestMs} />
         </Panel>
-        {value !== undefined && <ExcursionFigures excursion={excursion} todayMs={todayMs} />}
-      </View>
+        {excursion && <ExcursionFigures excursion={excursion} kind={kind} todayMs={todayMs} />}
+      </LeadAndRest>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ panels: { gap: SPACE.s } });
+const styles = StyleSheet.create({ lead: { paddingTop: 0, paddingBottom: SPACE.s, gap: SPACE.xs } });

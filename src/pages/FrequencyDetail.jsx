@@ -1,29 +1,20 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { BandTimes } from '../components/BandTimes';
+import { Button } from '../components/Button';
 import { Later } from '../components/Later';
 import { Panel } from '../components/layout';
 import { Text } from '../components/Text';
-import { FEEDS } from '../stores/feeds';
-import { useFeed, useSettings } from '../stores/hooks';
-import { TOP_UP_SETTING_MINUTES } from '../stores/schedule';
+import { SPACE } from '../components/theme';
 import { furthest, secondsByBand } from '../utils/excursions';
-import { staleReason } from '../utils/freshness';
 import { useExcursions, useOpenCloseUp } from './frequency/excursionHooks';
 import { Excursions } from './frequency/Excursions';
+import { FreshnessNote } from './frequency/FreshnessNote';
 import { FREQUENCY_MEASURE } from './frequency/measure';
 import { DetailScreen } from './parts/DetailScreen';
 import { RangePanel, useRangeView } from './parts/RangePanel';
 
-function StaleReason() {
-  const feed = useFeed('frequency');
-  const refreshMinutes = useSettings(state => state.refreshMinutes);
-  const toppedUp = refreshMinutes === TOP_UP_SETTING_MINUTES;
-  const reason = feed.stale && staleReason(FEEDS.frequency, { ...feed, refreshMinutes, toppedUp });
-  return reason && <Text variant="note">{reason}</Text>;
-}
-
-// Fixed elements, which React skips each time a day of history lands.
-const STALE_REASON = <StaleReason />;
+// A fixed element, which React skips each time a day of history lands.
 const EXPLANATION = (
   <Panel title="What this means">
     <Text>
@@ -42,12 +33,12 @@ const EXPLANATION = (
   </Panel>
 );
 
-const UnderChart = memo(function UnderChart({ periodId, readingCount, excursions, partial }) {
+const UnderChart = memo(function UnderChart({ periodId, readingCount, excursions, kindOf, partial }) {
   return (
     <>
       {readingCount > 0 && (
         <>
-          <Excursions excursions={excursions} periodId={periodId} partial={partial} />
+          <Excursions excursions={excursions} kindOf={kindOf} periodId={periodId} partial={partial} />
           <BandTimes seconds={secondsByBand(readingCount, excursions)} partial={partial} />
         </>
       )}
@@ -58,12 +49,27 @@ const UnderChart = memo(function UnderChart({ periodId, readingCount, excursions
 
 export function FrequencyDetail() {
   const view = useRangeView('frequency', 'milliHz');
-  const { excursions, peaks } = useExcursions(view.summary);
+  const { excursions, peaks, kindOf } = useExcursions(view);
   const periodId = view.period.id;
   const openCloseUp = useOpenCloseUp(periodId);
-  const openReadings = useCallback(readings => openCloseUp(readings.reduce(furthest).timeMs), [openCloseUp]);
+  const openReadings = useCallback(readings => openCloseUp(readings.reduce(furthest)), [openCloseUp]);
+  const aside = useMemo(
+    () => (
+      <>
+        <FreshnessNote />
+        <Button
+          testID="watch"
+          icon="magnify-plus-outline"
+          label="Watch now, up close"
+          style={styles.watch}
+          onPress={() => openCloseUp(null)}
+        />
+      </>
+    ),
+    [openCloseUp],
+  );
   return (
-    <DetailScreen feedId="frequency" aside={STALE_REASON}>
+    <DetailScreen feedId="frequency" aside={aside}>
       <RangePanel
         view={view}
         measure={FREQUENCY_MEASURE}
@@ -76,9 +82,12 @@ export function FrequencyDetail() {
           periodId={periodId}
           readingCount={view.summary?.count ?? 0}
           excursions={excursions}
+          kindOf={kindOf}
           partial={view.unloaded.length > 0}
         />
       </Later>
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({ watch: { marginVertical: SPACE.xs } });

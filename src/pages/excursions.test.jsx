@@ -1,5 +1,16 @@
-import { screen, within } from '@testing-library/react-native';
-import { openApp, openTile, press, pressOn, tap, textOf, wait } from '../../test/openApp';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { createFakeProviders } from '../../test/fakeProviders';
+import {
+  announced,
+  openApp,
+  openTile,
+  press,
+  pressOn,
+  tap,
+  textOf,
+  touchChart,
+  wait,
+} from '../../test/openApp';
 import { TEATIME_MS, withFakeClock } from '../../test/openStores';
 import { FREQUENCY_STEP_MS } from '../utils/frequency';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time';
@@ -25,6 +36,7 @@ async function openDetail(...events) {
 }
 
 const rows = () => screen.queryAllByTestId('excursion');
+const headline = () => textOf('close-up-headline');
 const extremes = () => rows().map(row => textOf(row).split(' ')[0]);
 
 test('a row gives its extreme, time, length and worst status, and the bands add up to the rows', async () => {
@@ -66,12 +78,12 @@ test('one that holds the newest reading is ongoing, until that is stale or frequ
   expect(textOf(rows()[0])).toBe('49.700 Hz Alert 15 s 18:00:30 below 49.8, ongoing');
   await app.setConnected(false);
   await wait(6 * MINUTE_MS);
-  expect(textOf(rows()[0])).toMatch(/15 s .* 49\.8$/);
+  expect(textOf(rows()[0])).toMatch(/at least 15 s .* 49\.8$/);
   await app.setConnected(true);
   await pressOn(rows()[0]);
   expect(textOf('close-up')).toMatch(/ongoing.*Time outside Normal 6 min 15 s/);
   await wait(5 * MINUTE_MS);
-  expect(textOf('close-up')).toMatch(/This excursion Left.*Time outside Normal 7 min 30 s/);
+  expect(textOf('close-up')).toMatch(/This excursion First.*Time outside Normal 7 min 30 s/);
 });
 
 test('the close-up draws every reading, gives the figures and steps, offline; Back keeps the range', async () => {
@@ -85,17 +97,25 @@ test('the close-up draws every reading, gives the figures and steps, offline; Ba
 
   const dots = within(screen.getByTestId('close-up')).getAllByTestId(/^dots-/);
   expect(dots.flatMap(({ props }) => props.d.match(/M/g))).toHaveLength(121);
-  expect(textOf('close-up')).toMatch(/49\.8 50\.0 50\.2.*2 of 3 in 7 d/);
+  expect(textOf('close-up')).toMatch(/2 of 3 in 7 d.*49\.8 50\.0 50\.2/);
+  expect(headline()).toBe('Lowest reading 49.300 Hz Abnormal at 16:00:45 14 Oct 2026');
+  expect(screen.queryByTestId('close-up-now')).toBeNull();
   expect(textOf('close-up')).toContain(
-    'Left Normal 16:00:30 Lowest reading 16:00:45 49.300 Hz Last reading outside 16:01:45 ' +
+    'First reading outside 16:00:30 Last reading outside 16:01:45 ' +
       'Time outside Normal 1 min 15 s Time Abnormal 30 s',
   );
+  announced();
   await press('Next excursion');
-  expect(textOf('close-up')).toMatch(/^49\.790 Hz.*3 of 3.*Time Abnormal None$/);
+  expect(textOf('close-up')).toMatch(
+    /3 of 3.*49\.790 Hz.*Alert is routine, not an official warning.*Time Abnormal None$/,
+  );
+  expect(announced()).toEqual([
+    expect.stringMatching(/^3 of 3 in.7.d, Lowest reading, 49\.790 Hz, Alert, 17:00:30, .*15 s below/),
+  ]);
   expect(screen.getByLabelText('Next excursion')).toBeDisabled();
   await press('Previous excursion');
   await press('Previous excursion');
-  expect(textOf('close-up')).toMatch(/^50\.300 Hz Alert 12 Oct 2026, 16:00:30.*Highest reading/);
+  expect(headline()).toBe('Highest reading 50.300 Hz Alert at 16:00:30 12 Oct 2026');
   await press('Back');
   expect(screen.getByTestId('chart')).toHaveAccessibleName(/last 7 days/);
 });
@@ -103,17 +123,72 @@ test('the close-up draws every reading, gives the figures and steps, offline; Ba
 test('the highest reading opens a close-up even when it is Normal', async () => {
   await openDetail([3, [50.1]], [2, TRIP]);
   await tap('stat-max');
-  expect(textOf('close-up')).toMatch(/^50\.100 Hz Normal 14 Oct 2026, 15:00:30.*No excursion/);
+  expect(headline()).toBe('Picked reading 50.100 Hz Normal at 15:00:30 14 Oct 2026');
   await press('Next excursion');
-  expect(textOf('close-up')).toMatch(/^49\.300 Hz/);
+  expect(headline()).toContain('49.300 Hz');
 });
 
-test('a row counts only the range, and its close-up shows the whole excursion', async () => {
-  await openDetail([(DAY_MS + 30 * MINUTE_MS) / HOUR_MS, new Array(160).fill(49.7)]);
-  expect(textOf(rows()[0])).toContain('9 min 45 s');
+test('a row counts only the range, and its close-up loads and leads with the whole excursion in two requests', async () => {
+  const providers = createFakeProviders();
+  Object.assign(providers.grid, gridWith([27, [49.2, ...new Array(759).fill(49.7)]]));
+  await openApp({ providers });
+  await openTile('frequency');
+  expect(textOf(rows()[0])).toMatch(/^49\.700 Hz Alert at least 9 min 45 s/);
+  const before = providers.requests.length;
   await pressOn(rows()[0]);
-  await wait(MINUTE_MS);
-  expect(textOf('close-up')).toMatch(/Left Normal 13 Oct, 17:30:30.*Time outside Normal 40 min/);
+  expect(headline()).toBe('Lowest reading 49.200 Hz Abnormal at 15:00:30 13 Oct 2026');
+  expect(textOf('close-up-length')).toBe('3 h 10 min below 49.8 Hz');
+  expect(providers.requests.length - before).toBeLessThanOrEqual(2);
+});
+
+test('the close-up counts and steps through only the range’s excursions, and keeps its width', async () => {
+  await openDetail([30, [49.1]], [3, [49.7]], [2, [49.6]]);
+  await tap('range-7d');
+  await tap('range-24h');
+  await pressOn(rows()[1]);
+  expect(textOf('close-up')).toContain('1 of 2 in 24 h');
+  expect(screen.getByLabelText('Previous excursion')).toBeDisabled();
+  expect(textOf('mark-min')).toBe('49.700 · 15:00:30');
+  await tap('width-3h');
+  expect([headline(), textOf('mark-min')]).toEqual([expect.stringContaining('49.700'), '49.600 · 16:00:30']);
+  const markedPx = () => screen.getByTestId('mark-subject').props.style[1].top;
+  const shallowPx = markedPx();
+  await press('Next excursion');
+  expect([screen.getByTestId('width-3h').props.accessibilityState.checked, markedPx() > shallowPx]).toEqual([
+    true,
+    true,
+  ]);
+});
+
+test.each(['30m', '3h'])(
+  'on a %s close-up a tap snaps to the dip, and a drag reads each reading',
+  async width => {
+    await openDetail([2, [49.6]]);
+    await pressOn(rows()[0]);
+    await tap(`width-${width}`);
+    await fireEvent(screen.getByTestId('chart'), 'layout', { nativeEvent: { layout: { width: 394 } } });
+    await (await touchChart(176 + 8)).lift();
+    expect(textOf('readout')).toBe('49.600 Hz Alert 16:00:30');
+    await (await touchChart(176 - 20)).move(28, 0);
+    expect(textOf('readout')).toMatch(/^50\.000 Hz Normal 16:0\d:\d\d$/);
+  },
+);
+
+test.each([
+  ['full list', () => press('Show all 6'), '7d'],
+  ['close-up', () => pressOn(rows()[0]).then(() => tap('width-3h')), '24h'],
+])('the %s says what is not loaded and why, and has Retry and Refresh', async (_, open, periodId) => {
+  const app = await openDetail(...[23.9, 5, 4, 3, 2, 1].map(hoursAgo => [hoursAgo, [49.7]]));
+  app.feed.setFault({ status: 403 }, 'getFrequency');
+  await tap(`range-${periodId}`);
+  await open();
+  expect(textOf()).toMatch(/Partly loaded: \d[^.]* of (7 days|3 h)\..*HTTP 403/);
+  app.feed.setFault({});
+  await press('Retry');
+  expect(textOf()).not.toMatch(/Partly loaded|403/);
+  app.grid.frequencyHz = timeMs => (timeMs === TEATIME_MS - 23.9 * HOUR_MS ? 49.123 : 50);
+  await press('Refresh');
+  expect(textOf()).toContain('49.123 Hz');
 });
 
 test('a close-up left open for days keeps its excursion, and gives no verdict once its readings are pruned', async () => {
@@ -122,11 +197,11 @@ test('a close-up left open for days keeps its excursion, and gives no verdict on
   await app.setAppState('background');
   jest.setSystemTime(Date.now() + 3 * DAY_MS);
   await app.setAppState('active');
-  expect(textOf('close-up')).toMatch(/^49\.300 Hz Abnormal.*Time outside Normal 1 min 15 s/);
+  expect(textOf('close-up')).toMatch(/49\.300 Hz Abnormal.*Time outside Normal 1 min 15 s/);
 
   await app.setAppState('background');
   jest.setSystemTime(Date.now() + 40 * DAY_MS);
   app.grid.frequencyHz = timeMs => (timeMs > TEATIME_MS ? 50 : null);
   await app.setAppState('active');
-  expect(textOf('close-up')).toMatch(/^– .*Next$/);
+  expect(headline()).toBe('Picked reading – at 16:00:45 14 Oct 2026');
 });

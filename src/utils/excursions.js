@@ -1,4 +1,6 @@
+import { formatDuration } from './formatTime';
 import { FREQUENCY_STEP_MS, frequencyStatus, NOMINAL_MILLIHZ } from './frequency';
+import { summarise } from './statistics';
 import { MINUTE_MS, SECOND_MS } from './time';
 
 /**
@@ -6,13 +8,13 @@ import { MINUTE_MS, SECOND_MS } from './time';
  * `{side, firstMs, lastMs, extreme: {value, timeMs}, outsideSeconds, abnormalSeconds}`. `side` is 'low' or 'high'.
  */
 
-const JOIN_MS = 5 * MINUTE_MS;
+export const JOIN_MS = 5 * MINUTE_MS;
 const READING_SECONDS = FREQUENCY_STEP_MS / SECOND_MS;
-const CLOSE_UP_MS = 15 * MINUTE_MS;
-/** Shows how a long excursion began and ended. */
-const CLOSE_UP_MARGIN_MS = 2 * MINUTE_MS;
 
-const sideOf = milliHz => (milliHz < NOMINAL_MILLIHZ ? 'low' : 'high');
+/** Where an excursion is, by its side. */
+export const SIDE_WORDS = { low: 'below 49.8', high: 'above 50.2' };
+
+export const sideOf = milliHz => (milliHz < NOMINAL_MILLIHZ ? 'low' : 'high');
 
 const depthOf = ({ value }) => Math.abs(value - NOMINAL_MILLIHZ);
 
@@ -91,17 +93,24 @@ export function secondsByBand(readingCount, excursions) {
   return seconds;
 }
 
-/** The excursion that spans a moment. Where a low and a high one both do, it is the one on the reading's side. */
-export function excursionAt(excursions, { timeMs, value }) {
-  const spanning = excursions.filter(({ firstMs, lastMs }) => firstMs <= timeMs && timeMs <= lastMs);
-  return spanning.find(({ side }) => side === sideOf(value)) ?? spanning[0] ?? null;
+/** Whether the range has a reading for every slot from `fromMs` to `toMs`. */
+const isUnbroken = ({ series, range }, fromMs, toMs) =>
+  fromMs >= range.fromMs &&
+  summarise(series, { fromMs, toMs })?.count === (toMs - fromMs) / FREQUENCY_STEP_MS + 1;
+
+/** Whether the range shows the reading before the excursion, and so when it began. */
+export const isStartSeen = ({ firstMs }, readings) =>
+  isUnbroken(readings, firstMs - FREQUENCY_STEP_MS, firstMs);
+
+/**
+ * How far its length is known, from the `{series, range}` that it was found in: 'ongoing' while it holds the newest
+ * reading, 'atLeast' where a reading within or just beside it is missing, else 'exact'.
+ * `freshNewestMs` is the newest reading's time, or null if that is stale.
+ */
+export function lengthKind({ firstMs, lastMs }, readings, freshNewestMs) {
+  if (lastMs === freshNewestMs) return 'ongoing';
+  return isUnbroken(readings, firstMs - FREQUENCY_STEP_MS, lastMs + FREQUENCY_STEP_MS) ? 'exact' : 'atLeast';
 }
 
-/** Either side of a moment, widened to hold its excursion, and never past `endMs`. */
-export const closeUpRange = (timeMs, excursion, endMs) => ({
-  fromMs: Math.min(timeMs - CLOSE_UP_MS, (excursion?.firstMs ?? timeMs) - CLOSE_UP_MARGIN_MS),
-  toMs: Math.min(
-    Math.max(timeMs + CLOSE_UP_MS, (excursion?.lastMs ?? timeMs) + CLOSE_UP_MARGIN_MS),
-    Math.max(endMs, timeMs),
-  ),
-});
+export const describeLength = (seconds, kind) =>
+  `${kind === 'atLeast' ? 'at least ' : ''}${formatDuration(seconds)}`;

@@ -12,6 +12,9 @@ export const isStale = ({ freshMs }, timeMs, nowMs) =>
 export const isSourceLate = (feed, timeMs, lastSuccessMs) =>
   lastSuccessMs !== null && lastSuccessMs - timeMs > feed.freshMs;
 
+export const describeAutoRefresh = refreshMinutes =>
+  refreshMinutes === 0 ? 'Auto-refresh is off' : `Auto-refresh is set to every ${refreshMinutes} minutes`;
+
 /** Why a stale reading is stale, as a sentence. `toppedUp` is true where the app asks often enough to stay fresh. */
 export function staleReason(
   feed,
@@ -22,7 +25,5 @@ export function staleReason(
   if (loading) return 'Fetching a newer reading.';
   if (toppedUp || isSourceLate(feed, latest.timeMs, lastSuccessMs))
     return 'The source is late: it has published nothing newer.';
-  return refreshMinutes === 0
-    ? 'Auto-refresh is off. Refresh for a newer reading.'
-    : `Auto-refresh is set to every ${refreshMinutes} minutes. Refresh for a newer reading.`;
+  return `${describeAutoRefresh(refreshMinutes)}. Refresh for a newer reading.`;
 }

@@ -1,30 +1,19 @@
 import { Panel, TableLine } from '../../components/layout';
-import { Text } from '../../components/Text';
-import { formatDuration, formatMoment } from '../../utils/formatTime';
-import { formatQuantity, HERTZ } from '../../utils/units';
-import { useIsOngoing } from './excursionHooks';
+import { describeLength } from '../../utils/excursions';
+import { formatMoment } from '../../utils/formatTime';
 
-export function ExcursionFigures({ excursion, todayMs }) {
-  const isOngoing = useIsOngoing();
-  if (!excursion) {
-    return (
-      <Panel title="No excursion">
-        <Text tone="muted">Frequency was Normal at this moment.</Text>
-      </Panel>
-    );
-  }
-  const { side, firstMs, lastMs, extreme, outsideSeconds, abnormalSeconds } = excursion;
+/** `kind` says how far its length is known (utils/excursions.js). */
+export function ExcursionFigures({ excursion, kind, todayMs }) {
+  const { firstMs, lastMs, outsideSeconds, abnormalSeconds } = excursion;
   const at = timeMs => formatMoment(timeMs, todayMs, { seconds: true });
+  const none = { exact: 'None', ongoing: 'None so far', atLeast: 'None seen' }[kind];
   return (
-    <Panel title={isOngoing(excursion) ? 'This excursion, ongoing' : 'This excursion'}>
-      <TableLine name="Left Normal">{at(firstMs)}</TableLine>
-      <TableLine name={side === 'low' ? 'Lowest reading' : 'Highest reading'} detail={at(extreme.timeMs)}>
-        {formatQuantity(extreme.value, HERTZ)}
-      </TableLine>
+    <Panel title={kind === 'ongoing' ? 'This excursion, ongoing' : 'This excursion'}>
+      <TableLine name="First reading outside">{at(firstMs)}</TableLine>
       <TableLine name="Last reading outside">{at(lastMs)}</TableLine>
-      <TableLine name="Time outside Normal">{formatDuration(outsideSeconds)}</TableLine>
+      <TableLine name="Time outside Normal">{describeLength(outsideSeconds, kind)}</TableLine>
       <TableLine name="Time Abnormal">
-        {abnormalSeconds > 0 ? formatDuration(abnormalSeconds) : 'None'}
+        {abnormalSeconds > 0 ? describeLength(abnormalSeconds, kind) : none}
       </TableLine>
     </Panel>
   );

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../stores/hooks';
 import { sortExcursions } from '../../utils/excursions';
 import { formatNumber } from '../../utils/formatNumber';
-import { useIsOngoing, useOpenCloseUp } from './excursionHooks';
+import { useOpenCloseUp } from './excursionHooks';
 
 const SHOWN = 5;
 const ORDERS = [
@@ -18,10 +18,9 @@ const ORDERS = [
 ];
 
 /** The excursions `sorted` as the user chooses, with a `heading` that counts them and a `renderRow`. */
-export function useExcursionList({ excursions, periodId, partial, firstOrder = ORDERS[0].value }) {
+export function useExcursionList({ excursions, kindOf, periodId, partial, firstOrder = ORDERS[0].value }) {
   const [order, setOrder] = useState(firstOrder);
   const todayMs = useToday();
-  const isOngoing = useIsOngoing();
   const onOpen = useOpenCloseUp(periodId);
   const sorted = useMemo(() => sortExcursions(excursions, order), [excursions, order]);
   const count = excursions.length;
@@ -43,7 +42,7 @@ export function useExcursionList({ excursions, periodId, partial, firstOrder = O
     <ExcursionRow
       key={excursion.firstMs}
       excursion={excursion}
-      ongoing={isOngoing(excursion)}
+      kind={kindOf(excursion)}
       todayMs={todayMs}
       onOpen={onOpen}
     />

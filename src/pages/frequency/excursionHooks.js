@@ -1,23 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
-import { useFeed } from '../../stores/hooks';
-import { findExcursions } from '../../utils/excursions';
+import { useNewestMs, useStale } from '../../stores/hooks';
+import { findExcursions, lengthKind } from '../../utils/excursions';
 
-/** A summary's `excursions`, and their extremes as the `peaks` that a touch snaps to. */
-export const useExcursions = summary =>
-  useMemo(() => {
+/**
+ * The `excursions` of a `useReadings`, their extremes as the `peaks` that a touch snaps to, and
+ * `kindOf(excursion)`, which says how far its length is known.
+ */
+export function useExcursions({ series, range, summary }) {
+  const newestMs = useNewestMs('frequency');
+  const freshNewestMs = useStale('frequency') ? null : newestMs;
+  const found = useMemo(() => {
     const excursions = findExcursions(summary);
     return { excursions, peaks: excursions.map(({ extreme }) => extreme) };
   }, [summary]);
-
-/** Returns a test for whether an excursion holds the newest reading, while that is fresh. */
-export function useIsOngoing() {
-  const { latest, stale } = useFeed('frequency');
-  return excursion => !stale && excursion.lastMs === latest?.timeMs;
+  const kindOf = useCallback(
+    excursion => lengthKind(excursion, { series, range }, freshNewestMs),
+    [series, range, freshNewestMs],
+  );
+  return { ...found, kindOf };
 }
 
-/** Returns `timeMs => void`. The close-up steps through the excursions of that period. */
+/**
+ * Returns `picked => void`, where that is a reading, `{timeMs, value}`, or null for the close-up of now.
+ * The close-up steps through the excursions of that period.
+ */
 export function useOpenCloseUp(periodId) {
   const navigation = useNavigation();
-  return useCallback(timeMs => navigation.navigate('closeUp', { periodId, timeMs }), [navigation, periodId]);
+  return useCallback(picked => navigation.navigate('closeUp', { periodId, picked }), [navigation, periodId]);
 }
