@@ -40,13 +40,34 @@ test('the tile is one sentence, and names the hour’s worst excursion until tha
   expect(textOf('last-hour')).toBe('Last hour: 50.000 to 50.000 Hz');
 });
 
+test.each([
+  [5, 'Only 5 min of readings: 50.000 to 50.000 Hz'],
+  [54, 'Only 54 min of readings: 50.000 to 50.000 Hz'],
+  [58, 'Last hour: 50.000 to 50.000 Hz'],
+])('with %i minutes of readings the tile says "%s"', async (minutes, caption) => {
+  await openApp({ grid: { frequencyHz: timeMs => (timeMs > TEATIME_MS - minutes * MINUTE_MS ? 50 : null) } });
+  expect(textOf('last-hour')).toBe(caption);
+  expect(textOf('tile-frequency')).toContain('50.2 50.0 49.8');
+});
+
+test('time not yet published takes nothing from the tile’s hour, until the reading is stale', async () => {
+  await openApp({ grid: { frequencyHz: timeMs => (timeMs <= TEATIME_MS - 4 * MINUTE_MS ? 50 : null) } });
+  expect(textOf('last-hour')).toMatch(/^Last hour/);
+  await wait(5 * MINUTE_MS);
+  expect(textOf('last-hour')).toMatch(/^Only 5[01] min of readings/);
+});
+
 test('the tile’s age ticks, and it turns stale at 301 s with no fetch', async () => {
   const app = await openApp();
   await app.setConnected(false);
   await wait(TEATIME_MS + 300 * SECOND_MS - Date.now());
-  expect(textOf('tile-frequency')).toContain('49.750 Hz Alert as of 18:00:30 · 5 min ago');
+  expect(textOf('tile-frequency')).toContain(
+    '49.750 Hz Alert Routine, not an official warning as of 18:00:30 · 5 min ago',
+  );
   await wait(SECOND_MS);
-  expect(textOf('tile-frequency')).toContain('49.750 Hz Alert as of 18:00:30 · 5 min 1 s ago Stale');
+  expect(textOf('tile-frequency')).toContain(
+    '49.750 Hz Alert Routine, not an official warning as of 18:00:30 · 5 min 1 s ago Stale',
+  );
 });
 
 test('it is stale at once on return from the background', async () => {
@@ -55,7 +76,9 @@ test('it is stale at once on return from the background', async () => {
   await app.setAppState('background');
   jest.setSystemTime(Date.now() + DAY_MS);
   await app.setAppState('active');
-  expect(textOf('tile-frequency')).toContain('Alert as of 14 Oct, 18:00:30 · 1 d ago Stale');
+  expect(textOf('tile-frequency')).toContain(
+    'Alert Routine, not an official warning as of 14 Oct, 18:00:30 · 1 d ago Stale',
+  );
 });
 
 test.each([
@@ -81,10 +104,9 @@ test('one 15 s reading is drawn at its true depth in all three ranges', async ()
         .getByTestId('trace-line')
         .props.d.matchAll(/[ V](\d+)/g),
     ].map(match => match[1] / 10);
-    const [alertTop, abnormalTop] = ['alert', 'abnormal'].map(
-      status => inChart().getAllByTestId(`key-${status}`).at(-1).props.y,
-    );
-    const lowestHz = 49.5 - (0.3 * (Math.max(...ys) - abnormalTop)) / (abnormalTop - alertTop);
+    const edgeY = inChart().getByTestId('edge-49500').props.y1;
+    const lowestHz =
+      49.5 - (0.7 * (Math.max(...ys) - edgeY)) / (edgeY - inChart().getByTestId('shade-normal').props.y);
     expect(lowestHz).toBeCloseTo(49.4, 3);
     expect(textOf('stat-min')).toBe('Lowest reading 49.400 Hz 17:42:15');
     expect(textOf('mark-min')).toBe('49.400 · 17:42:15');
@@ -94,7 +116,8 @@ test('one 15 s reading is drawn at its true depth in all three ranges', async ()
       'Abnormal Beyond those 15 s <0.1%',
     ]);
     expect(textOf('band-normal')).toMatch(/>99\.9%$/);
-    expect(textOf('chart')).toMatch(/49\.8 50\.0 50\.2 49\.4/);
+    expect(textOf('chart')).toMatch(/49\.8 50\.0 50\.2 49\.4.* Abnormal below 49\.5/);
+    expect(inChart().queryByTestId('edge-50500')).toBeNull();
   }
   expect(screen.getByTestId('chart')).toHaveAccessibleName(
     'Frequency over the last 30 days: lowest 49.400 Hz Abnormal at 17:42:15, highest 50.000 Hz Normal at 14 Sep, 18:00:45, mean 50.000 Hz.',
@@ -212,10 +235,17 @@ describe('the readout', () => {
     await (await touchChart(MIDDLE_PX + 10)).lift();
     expect(textOf('readout')).toBe('49.600 Hz Alert 06:00:30 Close-up');
     await tap('readout');
-    expect(textOf('close-up')).toMatch(/^49\.600 Hz Alert 14 Oct 2026, 06:00:30/);
+    expect(textOf('close-up-headline')).toBe('Lowest reading 49.600 Hz Alert at 06:00:30 14 Oct 2026');
     await press('Back');
     await tap('range-7d');
     expect(screen.queryByTestId('readout')).toBeNull();
+  });
+
+  test('opens the reading furthest from 50 Hz, and not its first', async () => {
+    await openChart(timeMs => (timeMs === TEATIME_MS - 12 * HOUR_MS + MINUTE_MS ? 50.15 : 50));
+    await (await touchChart(MIDDLE_PX)).lift();
+    await tap('readout');
+    expect(textOf('close-up-headline')).toBe('Picked reading 50.150 Hz Normal at 06:01:30 14 Oct 2026');
   });
 
   test('follows a revision of the reading that it has snapped to', async () => {

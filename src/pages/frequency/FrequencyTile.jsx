@@ -9,12 +9,15 @@ import { HeroTile } from '../../components/Tile';
 import { useToday } from '../../stores/hooks';
 import { useReadings, useRollingRange, useStoredRange } from '../../stores/rangeHooks';
 import { clamp } from '../../utils/chart/scale';
-import { findExcursions, sortExcursions, worstStatus } from '../../utils/excursions';
+import { formatCovered, isSparse } from '../../utils/coverage';
+import { findExcursions, isStartSeen, SIDE_WORDS, sortExcursions, worstStatus } from '../../utils/excursions';
 import { formatMoment } from '../../utils/formatTime';
 import { STATUS_NAMES } from '../../utils/frequency';
-import { HOUR_MS } from '../../utils/time';
+import { DAY_MS, floorTo, HOUR_MS } from '../../utils/time';
 import { formatFigure, formatQuantity, HERTZ } from '../../utils/units';
+import { TickingAge } from '../parts/TickingAge';
 import { useTile } from '../parts/useTile';
+import { useExcursions } from './excursionHooks';
 
 /** The header, the tab bar and all else on the dashboard. The trace takes what is left of the first screen. */
 const OTHER_CONTENT_PX = 702;
@@ -28,25 +31,51 @@ function describeHour({ summary, unloaded }, worst, todayMs) {
     return `${STATUS_NAMES[worstStatus(worst)]} ${formatQuantity(value, HERTZ)} at ${time}`;
   }
   if (!summary) return unloaded.length > 0 ? 'not loaded' : 'no readings';
-  const span = `${formatFigure(summary.min.value, HERTZ)} to ${formatQuantity(summary.max.value, HERTZ)}`;
-  return unloaded.length > 0 ? `${span}, partly loaded` : span;
+  return `${formatFigure(summary.min.value, HERTZ)} to ${formatQuantity(summary.max.value, HERTZ)}`;
+}
+
+/** What the caption speaks for: an hour that was barely seen gets no all-clear. */
+function nameOfHour({ summary, range, series: { stepMs } }, dueMs) {
+  const count = summary?.count ?? 0;
+  return count > 0 && isSparse({ range, stepMs }, { count, dueMs })
+    ? `Only ${formatCovered(count * stepMs)} of readings`
+    : 'Last hour';
+}
+
+/** Since when an ongoing excursion has run, or null. It looks through the days that the hour has brought into memory. */
+function useSince({ fromMs, toMs }, todayMs) {
+  const range = useMemo(() => ({ fromMs: floorTo(fromMs, DAY_MS), toMs }), [fromMs, toMs]);
+  const readings = useReadings('frequency', 'milliHz', range);
+  const { excursions, kindOf } = useExcursions(readings);
+  const [last] = sortExcursions(excursions, 'latest');
+  if (!last || kindOf(last) !== 'ongoing') return null;
+  const orEarlier = isStartSeen(last, readings) ? '' : ' or earlier';
+  return `${SIDE_WORDS[last.side]} since ${formatMoment(last.firstMs, todayMs)}${orEarlier}`;
 }
 
 export const FrequencyTile = memo(function FrequencyTile() {
-  const { props, sentence } = useTile('frequency');
-  const { muted } = props.headline;
+  const { props, sentence, latest } = useTile('frequency');
+  const { muted, stale, meaning } = props.headline;
+  const todayMs = useToday();
   const range = useRollingRange('frequency', HOUR_MS);
   useStoredRange('frequency', range);
   const hour = useReadings('frequency', 'milliHz', range);
   const [worst] = useMemo(() => sortExcursions(findExcursions(hour.summary), 'worst'), [hour.summary]);
-  const words = describeHour(hour, worst, useToday());
+  const name = nameOfHour(hour, latest && !stale ? latest.timeMs : range.toMs);
+  const words = describeHour(hour, worst, todayMs);
+  const since = useSince(range, todayMs);
   const { top, bottom } = useSafeAreaInsets();
   const heightPx = clamp(useWindowDimensions().height - top - bottom - OTHER_CONTENT_PX, ...TRACE_PX);
 
+  const remark = since && (
+    <Text testID="since" variant="badge" tone={muted ? 'muted' : meaning.status}>
+      {since}
+    </Text>
+  );
   const caption = (
     <Row testID="last-hour">
       <Text variant="note" tone="muted">
-        {worst ? 'Last hour:' : `Last hour: ${words}`}
+        {worst ? `${name}:` : `${name}: ${words}`}
       </Text>
       {worst && <StatusBadge status={worstStatus(worst)} label={words} muted={muted} />}
     </Row>
@@ -54,7 +83,9 @@ export const FrequencyTile = memo(function FrequencyTile() {
   return (
     <HeroTile
       {...props}
-      sentence={`${sentence}; last hour: ${words}.`}
+      age={latest && <TickingAge timeMs={latest.timeMs} />}
+      sentence={`${[sentence, since].filter(Boolean).join(', ')}; ${name.toLowerCase()}: ${words}.`}
+      remark={remark}
       caption={caption}
       pictureHeightPx={heightPx}
     >
