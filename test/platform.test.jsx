@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useContext } from 'react';
 import { AccessibilityInfo, Dimensions, Platform, StyleSheet, TextInput } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTES } from '../src/components/theme';
 import { actOn, openApp, openTile, press, tap } from './openApp';
 import { withFakeClock } from './openStores';
@@ -66,6 +67,17 @@ test('text stops growing at 200%', async () => {
   expect(styleOf(screen.getByText('I understand')).fontSize).toBe(32);
   await screen.unmount();
   Dimensions.set({ window });
+});
+
+test('"Sample data" keeps clear of the notch, and the screen under it does not do so again', async () => {
+  const notched = { top: 47, bottom: 34, left: 0, right: 0 };
+  useSafeAreaInsets.mockImplementation(function useInsets() {
+    const insets = useContext(SafeAreaInsetsContext);
+    return insets?.bottom === notched.bottom ? insets : notched;
+  });
+  await openApp({ accept: false, isSample: true });
+  const paddings = screen.root.queryAll(node => styleOf(node)?.paddingTop >= notched.top);
+  expect(paddings).toEqual([screen.getByText('Sample data')]);
 });
 
 test('in landscape the disclaimer and the toasts keep clear of the side insets', async () => {

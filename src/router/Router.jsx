@@ -80,11 +80,11 @@ function Screens() {
 export function Router() {
   const { isSample } = useServices();
   const accepted = useSettings(state => state.disclaimerAccepted);
+  const screens = <ErrorBoundary>{accepted ? <Screens /> : <Disclaimer />}</ErrorBoundary>;
   return (
     <TapShield>
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
-      {isSample && <SampleLabel />}
-      <ErrorBoundary>{accepted ? <Screens /> : <Disclaimer />}</ErrorBoundary>
+      {isSample ? <SampleLabel>{screens}</SampleLabel> : screens}
       <Toasts bottomPx={TAB_BAR_PX} />
     </TapShield>
   );
