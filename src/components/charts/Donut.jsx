@@ -9,7 +9,13 @@ import { Text, useTypeStyle } from '../Text';
 import { SPACE, useColors } from '../theme';
 
 /** "■ Biomass 11.1%" in ems. */
-const ENTRY_EMS = 7.6;
+const ENTRY_EMS = 7.8;
+/** The compact legend's columns, each as wide in ems as its longest entry can be, so that none moves as shares change. */
+const COMPACT_COLUMNS = [
+  [SOURCES.slice(0, 3), 6.3],
+  [SOURCES.slice(3, 6), ENTRY_EMS],
+  [SOURCES.slice(6), 6.5],
+];
 
 export function describeMix(mix) {
   const shares = sharesPct(mix);
@@ -47,24 +53,30 @@ export const Donut = memo(function Donut({ mix, compact = false, muted = false }
   const colors = useColors();
   const variant = compact ? 'note' : 'small';
   const { fontSize } = useTypeStyle(variant);
-  const entryPx = ENTRY_EMS * fontSize;
   const shares = mix && sharesPct(mix);
   const tone = muted || !mix ? 'muted' : 'ink';
+  const entryOf = ({ id, name }) => (
+    <View key={id} style={[styles.entry, { gap: fontSize / 4 }]}>
+      <Swatch color={colors.sources[id]} small={compact} />
+      <Text variant={variant} tone={compact ? 'muted' : tone} style={!compact && styles.name}>
+        {name}
+      </Text>
+      <Text variant={variant} tone={tone}>
+        {shares ? formatQuantity(shares[id], PERCENT) : NO_VALUE}
+      </Text>
+    </View>
+  );
   return (
     <Row style={[styles.donut, !compact && styles.roomy]}>
       <Ring shares={shares} sizePx={compact ? 48 : 124} muted={muted} />
-      <View style={[styles.legend, compact && styles.columns, { flexBasis: entryPx }]}>
-        {SOURCES.map(({ id, name }) => (
-          <View key={id} style={[styles.entry, { gap: fontSize / 4 }, compact && { width: entryPx }]}>
-            <Swatch color={colors.sources[id]} small={compact} />
-            <Text variant={variant} tone={compact ? 'muted' : tone} style={!compact && styles.name}>
-              {name}
-            </Text>
-            <Text variant={variant} tone={tone}>
-              {shares ? formatQuantity(shares[id], PERCENT) : NO_VALUE}
-            </Text>
-          </View>
-        ))}
+      <View style={[styles.legend, compact && styles.columns, { flexBasis: ENTRY_EMS * fontSize }]}>
+        {compact
+          ? COMPACT_COLUMNS.map(([sources, ems]) => (
+              <View key={ems} style={{ minWidth: ems * fontSize }}>
+                {sources.map(entryOf)}
+              </View>
+            ))
+          : SOURCES.map(entryOf)}
       </View>
     </Row>
   );
@@ -74,7 +86,7 @@ const styles = StyleSheet.create({
   donut: { columnGap: SPACE.m, justifyContent: 'center' },
   roomy: { columnGap: SPACE.l, paddingTop: SPACE.xs },
   legend: { flexGrow: 1, flexShrink: 1 },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m },
   entry: { flexDirection: 'row', alignItems: 'center' },
   name: { flexGrow: 1, marginLeft: SPACE.xs },
 });

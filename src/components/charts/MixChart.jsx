@@ -41,7 +41,7 @@ export const MixChart = memo(function MixChart({ rows, range, unloaded }) {
               y={1}
               width={run.length * HALF_HOUR_MS * plot.x.slope}
               height={BAND_PX}
-              fill={colors.normal}
+              fill={colors.ink}
             />
           ))}
         </Plot>
@@ -49,7 +49,7 @@ export const MixChart = memo(function MixChart({ rows, range, unloaded }) {
       <Legend
         entries={[
           ...SOURCES.map(({ id, name }) => ({ name, color: colors.sources[id] })),
-          { name: 'Renewables leading (top band): wind and solar exceed gas', color: colors.normal },
+          { name: 'Renewables leading (top band): wind and solar exceed gas', color: colors.ink },
         ]}
       />
     </>
