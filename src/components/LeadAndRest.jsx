@@ -3,7 +3,7 @@ import { SPACE } from './theme';
 
 const SHORT_SCREEN_PX = 500;
 /** What shares the first screen with a chart: the bars, the selector, the chart's labels, and the lead if it is above. */
-const AROUND_CHART_PX = { above: 385, beside: 205 };
+const AROUND_CHART_PX = { above: 408, beside: 205 };
 
 function useLeadPlace() {
   const { width, height } = useWindowDimensions();

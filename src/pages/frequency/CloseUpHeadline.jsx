@@ -16,28 +16,32 @@ import { FreshnessNote } from './FreshnessNote';
 /** With less room than this for each, the two readings stack. */
 const COLUMN_PX = 96;
 
-function NamedReading({ testID, name, headline, children }) {
+/** One that is `alone` has the width to set its parts side by side. */
+function NamedReading({ testID, name, headline, alone, children }) {
   const flexBasis = COLUMN_PX * useTextScale();
+  const Parts = alone ? Row : View;
   return (
     <View testID={testID} accessible style={[styles.column, { flexBasis }]}>
       <Text variant="label" tone="muted">
         {name}
       </Text>
-      <HeadlineFigure headline={headline} variant="figure" />
-      <Row style={styles.status}>
-        <Meaning headline={headline} />
-        {headline.stale && <StaleBadge />}
-      </Row>
-      {children}
+      <Parts style={styles.parts}>
+        <HeadlineFigure headline={headline} variant="figure" />
+        <Row style={styles.status}>
+          <Meaning headline={headline} />
+          {headline.stale && <StaleBadge />}
+        </Row>
+      </Parts>
+      <Parts>{children}</Parts>
     </View>
   );
 }
 
 const Note = props => <Text variant="note" tone="muted" {...props} />;
 
-function Newest({ headline, latest }) {
+function Newest({ headline, latest, alone }) {
   return (
-    <NamedReading testID="close-up-now" name="Newest reading" headline={headline}>
+    <NamedReading testID="close-up-now" name="Newest reading" headline={headline} alone={alone}>
       <Note>{headline.note}</Note>
       {latest && (
         <Note>
@@ -84,11 +88,16 @@ export function CloseUpHeadline({ closeUp, picked }) {
     <>
       {leadsWithNewest ? (
         <Row testID="close-up-headline">
-          <Newest {...newest} />
+          <Newest {...newest} alone />
         </Row>
       ) : (
         <Row style={styles.columns}>
-          <NamedReading testID="close-up-headline" name={name} headline={{ shown, meaning, past: true }}>
+          <NamedReading
+            testID="close-up-headline"
+            name={name}
+            headline={{ shown, meaning, past: true }}
+            alone={!reachesNow}
+          >
             <Note>at {moment[0]}</Note>
             <Note>{moment[1]}</Note>
           </NamedReading>
@@ -117,6 +126,7 @@ export function CloseUpHeadline({ closeUp, picked }) {
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start', rowGap: SPACE.m },
   column: { flexGrow: 1, flexShrink: 1 },
+  parts: { justifyContent: 'space-between' },
   status: { minHeight: 24, alignContent: 'center', marginBottom: 2, columnGap: SPACE.xs },
   remarks: { gap: 2 },
 });
