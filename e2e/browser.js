@@ -55,8 +55,9 @@ export async function startBrowser(folder) {
     // Only the date is moved: timers and animation frames stay real, as gestures need.
     await context.addInitScript(offsetMs => {
       const realNow = Date.now;
-      Date.now = () => realNow() + offsetMs;
+      Date.now = () => realNow() + offsetMs + Number(sessionStorage.movedMs ?? 0);
     }, NOW_MS - Date.now());
+    let movedMs = 0;
 
     await context.addInitScript(throwOnLeak, LEAKED.source);
 
@@ -66,7 +67,7 @@ export async function startBrowser(folder) {
       url => url.origin !== origin,
       route => {
         phone.requests.push(route.request().url());
-        const { json } = providerReply(route.request().url(), null, grid, NOW_MS);
+        const { json } = providerReply(route.request().url(), null, grid, NOW_MS + movedMs);
         return route.fulfill({ json, headers: { 'access-control-allow-origin': '*' } });
       },
     );
@@ -75,6 +76,8 @@ export async function startBrowser(folder) {
       byText: text => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
       back: () => page.getByLabel('Back').filter({ visible: true }).last().tap(),
       load: (path = '/') => page.goto(origin + path),
+      /** Moves the phone's and the providers' clocks on. */
+      moveOn: ms => page.evaluate(total => (sessionStorage.movedMs = total), (movedMs += ms)),
       async loaded() {
         await page.waitForFunction(() => !/Loading/.test(document.body.innerText));
         await page.waitForTimeout(300);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { FEED_IDS } from '../src/stores/feeds';
+import { DAY_MS } from '../src/utils/time';
 import { scenario } from './scenario';
 
 const SMALL = { width: 320, height: 568 };
@@ -14,9 +15,9 @@ scenario('all seven tiles are on the first screen, and frequency is the largest'
   assert.equal(FEED_IDS[heights.indexOf(heights.reduce((a, b) => Math.max(a, b)))], 'frequency');
 });
 
-for (const size of [{ width: 390 }, SMALL]) {
+for (const size of [{ width: 390 }, { width: 360 }, SMALL]) {
   scenario(
-    `at ${size.width} px no tile moves as data lands, feeds fail or the banner comes and goes`,
+    `at ${size.width} px no tile moves as data lands, feeds fail or go stale, or the banner comes and goes`,
     { ...size, installed: false },
     async (phone, page) => {
       const providers = /elexon|carbonintensity|neso|gasday/;
@@ -31,10 +32,12 @@ for (const size of [{ width: 390 }, SMALL]) {
       assert.deepEqual(await tileBoxes(phone), boxes, 'landed');
 
       const failing = { status: 500, headers: { 'access-control-allow-origin': '*' } };
-      for (const [reply, words, count] of [
+      const faults = [
         [route => route.abort(), /^Showing data from/, 1],
         [route => route.fulfill(failing), /^Unavailable/, 6],
-      ]) {
+      ];
+      for (const [i, [reply, words, count]] of [...faults, ...faults].entries()) {
+        if (i === faults.length) await phone.moveOn(DAY_MS);
         await page.route(providers, reply);
         await page.reload();
         await page
@@ -47,10 +50,31 @@ for (const size of [{ width: 390 }, SMALL]) {
   );
 }
 
-scenario('the whole frequency chart is on a small phone’s first screen', SMALL, async phone => {
-  await phone.byId('tile-frequency').tap();
-  await phone.byId('mark-min').waitFor();
-  assert.ok(bottomOf(await phone.byId('chart').boundingBox()) <= SMALL.height);
+for (const size of [SMALL, { width: 844, height: 390 }, { width: 667, height: 375 }]) {
+  scenario(
+    `at ${size.width} × ${size.height} the detail and the close-up have their whole chart on the first screen`,
+    size,
+    async phone => {
+      for (const way of ['tile-frequency', 'watch']) {
+        await phone.byId(way).tap();
+        await phone.byId(way === 'watch' ? 'mark-subject' : 'mark-min').waitFor();
+        await phone.loaded();
+        assert.ok(bottomOf(await phone.byId('chart').boundingBox()) <= size.height, way);
+      }
+    },
+  );
+}
+
+scenario('a biomass share of 10% or more keeps clear of the next swatch', {}, async phone => {
+  const gapPx = await phone.byText('Biomass').evaluate(name => {
+    name.nextElementSibling.textContent = '18.8%';
+    const [column, next] = [
+      name.parentElement.parentElement,
+      name.parentElement.parentElement.nextElementSibling,
+    ];
+    return next.getBoundingClientRect().left - column.getBoundingClientRect().right;
+  });
+  assert.ok(gapPx >= 8);
 });
 
 scenario('Compare’s headings stay in view', SMALL, async phone => {
@@ -92,6 +116,10 @@ for (const textScale of [1, 2]) {
         assert.deepEqual(await page.evaluate(clippedWords), [], where);
       }
       async function checkExcursions() {
+        await phone.byId('watch').tap();
+        await phone.byId('close-up-now').waitFor();
+        await check('close-up of now');
+        await phone.back();
         await phone.byId('range-30d').tap();
         await page.getByLabel('Show all').tap();
         await phone.byId('all-excursions').waitFor();

@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from './announce';
 import { Headline, HeadlineFigure, Meaning, Qualifiers } from './Headline';
 import { Icon } from './Icon';
@@ -13,8 +13,10 @@ import { Touchable } from './Touchable';
 const UNAVAILABLE = 'Unavailable – tap to retry';
 /** With less room than this beside the failure's message, the value goes under it. */
 const VALUE_PX = 124;
+/** On a screen narrower than this, the value's time is shortened to fit beside that message. */
+const ROOMY_SCREEN_PX = 385;
 
-function Title({ title, icon, loading }) {
+function Title({ title, icon, loading, opens = true }) {
   const styles = useStyles();
   const { muted } = useColors();
   return (
@@ -29,9 +31,11 @@ function Title({ title, icon, loading }) {
       <Text variant="label" tone="muted" style={styles.shrink}>
         {title}
       </Text>
-      <View style={styles.chevron}>
-        <Icon name="chevron-right" size={16} tone="pen" />
-      </View>
+      {opens && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={16} tone="pen" />
+        </View>
+      )}
     </View>
   );
 }
@@ -49,6 +53,26 @@ function Retry({ title, error, onRetry, style, before, after }) {
   );
 }
 
+/** One line, which shares the tile's second with a failure's message. */
+function BriefQualifiers({ headline: { note, estimated, stale } }) {
+  const isRoomy = useWindowDimensions().width >= ROOMY_SCREEN_PX;
+  const words = [
+    isRoomy ? note : note.replace(/^as of /, ''),
+    estimated && (isRoomy ? 'estimated' : 'est.'),
+    stale && 'Stale',
+  ];
+  return (
+    <Text
+      variant="fine"
+      tone="muted"
+      numberOfLines={useTextScale() > 1 ? undefined : 1}
+      style={useStyles().brief}
+    >
+      {words.filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
 /** Two lines, over any `children`. */
 export function RowTile({ testID, headline, sentence, onOpen, children, ...state }) {
   const styles = useStyles();
@@ -61,10 +85,10 @@ export function RowTile({ testID, headline, sentence, onOpen, children, ...state
         <View style={styles.halves}>
           <Retry
             {...state}
-            style={styles.body}
+            style={[styles.body, styles.leftHalf]}
             before={
               <View style={styles.firstLine}>
-                <Title {...state} />
+                <Title {...state} opens={false} />
               </View>
             }
           />
@@ -74,7 +98,7 @@ export function RowTile({ testID, headline, sentence, onOpen, children, ...state
             onPress={onOpen}
           >
             {figure}
-            <Qualifiers headline={headline} style={styles.toRight} />
+            <BriefQualifiers headline={headline} />
           </Touchable>
         </View>
         {picture && (
@@ -163,7 +187,8 @@ const useStyles = themedStyles(colors => ({
   halves: { flexDirection: 'row', flexWrap: 'wrap' },
   firstLine: { flexGrow: 1, justifyContent: 'center' },
   rightHalf: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end', paddingLeft: 0 },
-  toRight: { justifyContent: 'flex-end' },
+  leftHalf: { paddingRight: SPACE.xs },
+  brief: { textAlign: 'right', marginTop: 2 },
   under: { paddingTop: 0, marginTop: -7 },
   retryBand: { borderTopWidth: 1, borderTopColor: colors.rule },
 }));
