@@ -60,7 +60,7 @@ export function FrequencyDetail() {
         <Button
           testID="watch"
           icon="magnify-plus-outline"
-          label="Watch now, up close"
+          label="Watch now"
           style={styles.watch}
           onPress={() => openCloseUp(null)}
         />

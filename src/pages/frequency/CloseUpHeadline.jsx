@@ -13,15 +13,14 @@ import { useHeadline } from '../parts/useHeadline';
 import { TILES } from '../tiles';
 import { FreshnessNote } from './FreshnessNote';
 
-/** With less room than this for each, the two readings stack. */
-const COLUMN_PX = 96;
+/** Past this text size the two readings no longer fit side by side. */
+const STACKING_SCALE = 1.15;
 
-/** One that is `alone` has the width to set its parts side by side. */
+/** One that is `alone` on its line has the width to set its parts side by side. */
 function NamedReading({ testID, name, headline, alone, children }) {
-  const flexBasis = COLUMN_PX * useTextScale();
   const Parts = alone ? Row : View;
   return (
-    <View testID={testID} accessible style={[styles.column, { flexBasis }]}>
+    <View testID={testID} accessible style={alone ? styles.line : styles.column}>
       <Text variant="label" tone="muted">
         {name}
       </Text>
@@ -32,7 +31,7 @@ function NamedReading({ testID, name, headline, alone, children }) {
           {headline.stale && <StaleBadge />}
         </Row>
       </Parts>
-      <Parts>{children}</Parts>
+      <Parts style={styles.parts}>{children}</Parts>
     </View>
   );
 }
@@ -65,6 +64,7 @@ const describeStay = ({ excursion: { side, outsideSeconds }, kind }) =>
 export function CloseUpHeadline({ closeUp, picked }) {
   const newest = useHeadline('frequency');
   const { reading, excursion, kind, reachesNow, position } = closeUp;
+  const stacked = useTextScale() > STACKING_SCALE || !reachesNow;
   const leadsWithNewest = !picked && !excursion;
   const name = nameOfLead(closeUp);
   const timeMs = reading?.timeMs ?? picked?.timeMs;
@@ -84,36 +84,39 @@ export function CloseUpHeadline({ closeUp, picked }) {
   ];
   useChangeAnnouncement(picked?.timeMs ?? 'now', spoken?.filter(Boolean).join(', '));
 
+  const length = stay && (
+    <Text
+      testID="close-up-length"
+      variant="chip"
+      tone={kind === 'ongoing' ? worstStatus(excursion) : 'ink'}
+      style={styles.line}
+    >
+      {stay.replace(/^a/, 'A')}
+    </Text>
+  );
   return (
     <>
       {leadsWithNewest ? (
-        <Row testID="close-up-headline">
+        <View testID="close-up-headline">
           <Newest {...newest} alone />
-        </Row>
+        </View>
       ) : (
         <Row style={styles.columns}>
           <NamedReading
             testID="close-up-headline"
             name={name}
             headline={{ shown, meaning, past: true }}
-            alone={!reachesNow}
+            alone={stacked}
           >
             <Note>at {moment[0]}</Note>
             <Note>{moment[1]}</Note>
           </NamedReading>
-          {reachesNow && <Newest {...newest} />}
+          {stacked && length}
+          {reachesNow && <Newest {...newest} alone={stacked} />}
+          {!stacked && length}
         </Row>
       )}
       <View style={styles.remarks}>
-        {stay && (
-          <Text
-            testID="close-up-length"
-            variant="chip"
-            tone={kind === 'ongoing' ? worstStatus(excursion) : 'ink'}
-          >
-            {stay.replace(/^a/, 'A')}
-          </Text>
-        )}
         {statuses.includes('alert') && !statuses.includes('abnormal') && (
           <Note>Alert is routine, not an official warning.</Note>
         )}
@@ -124,9 +127,10 @@ export function CloseUpHeadline({ closeUp, picked }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { alignItems: 'flex-start', rowGap: SPACE.m },
-  column: { flexGrow: 1, flexShrink: 1 },
-  parts: { justifyContent: 'space-between' },
+  columns: { alignItems: 'flex-start' },
+  column: { flex: 1 },
+  line: { width: '100%' },
+  parts: { justifyContent: 'space-between', rowGap: 0 },
   status: { minHeight: 24, alignContent: 'center', marginBottom: 2, columnGap: SPACE.xs },
   remarks: { gap: 2 },
 });
