@@ -80,7 +80,9 @@ const WAYS_IN = {
 };
 
 /** The tile and the list lie under the close-up. Ages, and how much of the hour has passed in a stall, are left out. */
-function readScreens() {
+async function readScreens() {
+  // Each of a covered screen's layers follows a second after the last.
+  for (let layer = 0; layer < 3; layer++) await wait(SECOND_MS);
   const read = id =>
     screen
       .queryAllByTestId(id, { includeHiddenElements: true })
@@ -130,8 +132,11 @@ describe.each(Object.keys(WAYS_IN))('in %s', wayIn => {
         // Once a source is stale it is asked every two minutes, so its return can take that long to show.
         await wait(lookMs(batch) - Date.now() + (batches[batch - 1]?.[2].endsWith('Stale') ? BATCH_MS : 0));
         if (batch === 0 && !opensEarly) await WAYS_IN[wayIn]();
-        watched.push([Date.now(), readScreens()]);
-        expectAgreement(readScreens(), expected);
+        const atMs = Date.now();
+        expect(textOf('close-up-now')).toContain(expected[2]);
+        const shown = await readScreens();
+        watched.push([atMs, shown]);
+        expectAgreement(shown, expected);
       }
 
       for (const [atMs, shown] of watched) {
@@ -139,7 +144,7 @@ describe.each(Object.keys(WAYS_IN))('in %s', wayIn => {
         jest.setSystemTime(atMs);
         await openFrequency(frequencyHz);
         await WAYS_IN[wayIn]();
-        expect(readScreens()).toEqual(shown);
+        expect(await readScreens()).toEqual(shown);
       }
     },
   );
@@ -161,7 +166,7 @@ test('a stalled close-up says why, and calls unpublished time no gap', async () 
   await wait(3 * MINUTE_MS);
   await WAYS_IN['its own close-up']();
   await wait(25 * MINUTE_MS);
-  expect(textOf('close-up')).toMatch(/Stale.*At least 30 s.*The source is late.*Time Abnormal None seen$/);
+  expect(textOf('close-up')).toMatch(/At least 30 s.*Stale.*The source is late.*Time Abnormal None seen$/);
   expect(textOf('close-up')).not.toContain('source has readings');
 });
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { RangeChart } from '../components/charts/RangeChart';
 import { Choice } from '../components/Choice';
+import { Later } from '../components/Later';
 import { Panel } from '../components/layout';
 import { LeadAndRest } from '../components/LeadAndRest';
 import { Screen } from '../components/Screen';
@@ -52,19 +53,21 @@ export function CloseUp({ navigation, route }) {
       <LeadAndRest lead={lead}>
         <Panel>
           <Choice label="Width" options={WIDTH_OPTIONS} value={widthMs} onChange={setWidthMs} />
-          <RangeChart
-            {...readings}
-            measure={CLOSE_UP_MEASURE}
-            when={describeWindow(picked, width)}
-            todayMs={todayMs}
-            emptyText={whyEmpty({ ...readings, load })}
-            peaks={closeUp.peaks}
-            highlight={excursion}
-            subjectMs={closeUp.reading?.timeMs}
-          />
-          <Coverage {...readings} load={load} dueMs={closeUp.newestMs} />
+          <Later>
+            <RangeChart
+              {...readings}
+              measure={CLOSE_UP_MEASURE}
+              when={describeWindow(picked, width)}
+              todayMs={todayMs}
+              emptyText={whyEmpty({ ...readings, load })}
+              peaks={closeUp.peaks}
+              highlight={excursion}
+              subjectMs={closeUp.reading?.timeMs}
+            />
+            <Coverage {...readings} load={load} dueMs={closeUp.newestMs} />
+          </Later>
         </Panel>
-        {excursion && <ExcursionFigures excursion={excursion} kind={kind} todayMs={todayMs} />}
+        <Later>{excursion && <ExcursionFigures excursion={excursion} kind={kind} todayMs={todayMs} />}</Later>
       </LeadAndRest>
     </Screen>
   );

@@ -216,6 +216,7 @@ describe('the readout', () => {
 
   test('follows a finger and stays until dismissed; neither that nor a clock tick rebuilds a path', async () => {
     await openChart(() => 50);
+    await wait(SECOND_MS);
     linePath.mockClear();
     const finger = await touchChart(MIDDLE_PX);
     await wait(200);
@@ -226,7 +227,7 @@ describe('the readout', () => {
     expect(textOf('readout')).toMatch(/Hz 18:00:00–18:00:30 ·/);
     await press('Dismiss readout');
     expect(screen.queryByTestId('readout')).toBeNull();
-    expect(textOf('newest')).toContain('1 min 42 s ago');
+    expect(textOf('newest')).toContain('1 min 43 s ago');
     expect(linePath).not.toHaveBeenCalled();
   });
 

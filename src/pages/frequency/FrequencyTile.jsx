@@ -1,8 +1,9 @@
 import { memo, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBadge } from '../../components/Badge';
 import { HourTrace } from '../../components/charts/HourTrace';
+import { Later } from '../../components/Later';
 import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { HeroTile } from '../../components/Tile';
@@ -89,7 +90,11 @@ export const FrequencyTile = memo(function FrequencyTile() {
       caption={caption}
       pictureHeightPx={heightPx}
     >
-      <HourTrace {...hour} heightPx={heightPx} muted={muted} />
+      <View style={{ height: heightPx }}>
+        <Later>
+          <HourTrace {...hour} heightPx={heightPx} muted={muted} />
+        </Later>
+      </View>
     </HeroTile>
   );
 });
