@@ -18,7 +18,8 @@ export const rowValue = (feed, { timeMs, values }) => ({
 });
 
 /** Null unless there is a row and it lacks nothing. */
-export const wholeValue = (feed, row) => (row && !feed.shortfall(row.values) ? rowValue(feed, row) : null);
+export const comparableValue = (feed, row) =>
+  row && !feed.shortfall(row.values) ? rowValue(feed, row) : null;
 
 /** `rowOf(feedId)` gives that feed's `{timeMs, values}` or null. */
 export function toConditions(rowOf) {
@@ -26,7 +27,7 @@ export function toConditions(rowOf) {
   const conditions = { mix: mixRow && bySource(id => mixRow.values[id]), asOf: {}, estimated: [] };
   for (const id of FEED_IDS) {
     const { field, per } = FEEDS[id].metric;
-    const value = wholeValue(FEEDS[id], rowOf(id));
+    const value = comparableValue(FEEDS[id], rowOf(id));
     conditions[field] = value && value.stored / per;
     if (value) conditions.asOf[field] = isoInstant(value.timeMs);
     if (value?.estimated) conditions.estimated.push(field);

@@ -52,9 +52,9 @@ const DEFAULTS = {
   minGapMs: 0,
   /** The most that one history request asks for. */
   requestMs: 10 * DAY_MS,
-  /** A refresh asks for `recentMs`, for what the last `wholeMs` lacks, and for `aheadMs` past the clock. */
+  /** A refresh asks for `recentMs`, for what the last `reachMs` lacks, and for `aheadMs` past the clock. */
   recentMs: 2 * HOUR_MS,
-  wholeMs: 0,
+  reachMs: 0,
   aheadMs: CLOCK_SLACK_MS,
   /** How far back a refresh looks when all that is empty. */
   widenedMs: DAY_MS,
@@ -115,7 +115,7 @@ const TABLE = {
     minGapMs: 3 * FREQUENCY_STEP_MS,
     requestMs: DAY_MS,
     recentMs: 10 * MINUTE_MS,
-    wholeMs: HOUR_MS,
+    reachMs: HOUR_MS,
     nearMs: MINUTE_MS,
     usual: NORMAL_MILLIHZ,
     columns: { milliHz: PLAUSIBLE_MILLIHZ },
@@ -185,7 +185,7 @@ const TABLE = {
   price: {
     freshMs: 2 * HOUR_MS,
     // A request is for a whole UK day, so today's is always the refresh.
-    wholeMs: 26 * HOUR_MS,
+    reachMs: 26 * HOUR_MS,
     columns: { pence: PRICE_GBP.map(pounds => pounds * 100) },
     fetch: async (gridFeed, range, options) =>
       (await Promise.all(ukDatesIn(range).map(date => gridFeed.getPrices(date, options)))).flat(),
@@ -227,7 +227,7 @@ const PARTNERS = {
   estimates: {
     freshMs: HALF_HOUR_MS,
     // NESO allows two calls a minute of 20 days each, so a refresh and one more request cover 30 days.
-    wholeMs: 11.25 * DAY_MS,
+    reachMs: 11.25 * DAY_MS,
     requestMs: 19 * DAY_MS,
     aheadMs: DAY_MS,
     restMs: HOUR_MS,
@@ -250,7 +250,7 @@ export const byFeed = valueOf => Object.fromEntries(CACHED_IDS.map(id => [id, va
 export const FEEDS = byFeed(id => ({ id, ...DEFAULTS, ...(TABLE[id] ?? PARTNERS[id]) }));
 
 /** The earliest time that a refresh made at `nowMs` covers. */
-export const refreshReachMs = (feed, nowMs) => nowMs - Math.max(feed.recentMs, feed.wholeMs);
+export const refreshReachMs = (feed, nowMs) => nowMs - Math.max(feed.recentMs, feed.reachMs);
 
 /** The feed's id, after its partner's if it has one. */
 export const withPartner = feedId => [FEEDS[feedId].partnerId, feedId].filter(Boolean);

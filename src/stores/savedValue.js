@@ -2,11 +2,11 @@ import { createSerialQueue } from '../utils/serialQueue';
 import { createStoredFormat } from '../utils/storedFormat';
 
 /**
- * Something of the user's, under one key. `salvage(stored)` returns `{value, whole}`, with defaults in place of
+ * Something of the user's, under one key. `salvage(stored)` returns `{value, intact}`, with defaults in place of
  * what it cannot read; `migrations` are as in utils/storedFormat.js.
  * `onChange(value, problem)` reports null, 'read', 'damaged' or 'newer'.
  *
- * Nothing is written over a value that has not been read, and one that is not whole is copied aside in the
+ * Nothing is written over a value that has not been read, and one that is not intact is copied aside in the
  * same atomic write that replaces it.
  */
 export function createSavedValue({ storage, key, migrations, salvage, newId, onChange }) {
@@ -21,7 +21,7 @@ export function createSavedValue({ storage, key, migrations, salvage, newId, onC
     const stored = text === null ? { value: {} } : format.decode(text);
     const salvaged = salvage(stored.value ?? {});
     value = salvaged.value;
-    problem = stored.problem ?? (salvaged.whole ? null : 'damaged');
+    problem = stored.problem ?? (salvaged.intact ? null : 'damaged');
     unreadableText = problem && text;
     onChange(value, problem);
   }

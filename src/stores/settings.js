@@ -29,7 +29,7 @@ function salvage(stored) {
   const unlisted = FEED_IDS.filter(id => !value.tiles.some(tile => tile.tileId === id));
   return {
     value: { ...value, tiles: [...value.tiles, ...unlisted.map(tileId => ({ tileId, visible: true }))] },
-    whole: fields.every(([name, [, isValid]]) => stored[name] === undefined || isValid(stored[name])),
+    intact: fields.every(([name, [, isValid]]) => stored[name] === undefined || isValid(stored[name])),
   };
 }
 

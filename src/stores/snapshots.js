@@ -34,7 +34,7 @@ function salvage({ items: listed = [] }) {
   const items = [...new Map(readable.map(item => [item.id, item])).values()].map(item =>
     item.label !== null && isBlank(item.label) ? { ...item, label: null } : item,
   );
-  return { value: { items }, whole: Array.isArray(listed) && items.length === listed.length };
+  return { value: { items }, intact: Array.isArray(listed) && items.length === listed.length };
 }
 
 /** Newest first. The list changes only once storage has, and each action rejects if storage fails. */

@@ -12,7 +12,10 @@ export function Hatching({ plot: { x, left, right, bottom, padPx = 0 }, spans })
   const xOf = timeMs => clamp(x.at(timeMs), left, right).toFixed(1);
   const area = insetPx =>
     spans
-      .map(([fromMs, toMs]) => `M${xOf(fromMs)} ${insetPx}H${xOf(toMs)}V${bottom - insetPx}H${xOf(fromMs)}Z`)
+      .map(
+        ([startMs, endMs]) =>
+          `M${xOf(startMs)} ${insetPx}H${xOf(endMs)}V${bottom - insetPx}H${xOf(startMs)}Z`,
+      )
       .join('');
   return (
     <>

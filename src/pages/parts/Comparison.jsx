@@ -5,7 +5,7 @@ import { Panel, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { SPACE, themedStyles } from '../../components/theme';
-import { changeBetween, savedValue, wholeValue } from '../../stores/conditions';
+import { changeBetween, savedValue, comparableValue } from '../../stores/conditions';
 import { FEEDS } from '../../stores/feeds';
 import { useFeed, useOffline, useServices, useSettings } from '../../stores/hooks';
 import { useEarlierRow } from '../../stores/moment';
@@ -49,7 +49,7 @@ function ComparisonRow({ feedId, then, thenError, children }) {
   const state = useFeed(feedId);
   const { latest, stale, error } = state;
   const feed = FEEDS[feedId];
-  const now = wholeValue(feed, latest);
+  const now = comparableValue(feed, latest);
   const change = changeBetween(feed, then, now, { demandUnit, stale });
   return (
     <Panel testID={`compare-${feedId}`}>
@@ -93,7 +93,7 @@ export function SavedComparison({ feedId, snapshot }) {
 export function EarlierComparison({ feedId, agoMs }) {
   const offline = useOffline();
   const { row, load, isLoaded } = useEarlierRow(feedId, agoMs, useIsFocused());
-  const then = wholeValue(FEEDS[feedId], row);
+  const then = comparableValue(FEEDS[feedId], row);
 
   function reason() {
     if (row) return FEEDS[feedId].shortfall(row.values);
