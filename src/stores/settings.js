@@ -7,17 +7,14 @@ export const REFRESH_MINUTES = [0, 5, 15, 30];
 
 const MIGRATIONS = [];
 
-const isTileList = tiles =>
-  Array.isArray(tiles) &&
-  tiles.every(tile => FEED_IDS.includes(tile?.tileId) && typeof tile.visible === 'boolean') &&
-  new Set(tiles.map(tile => tile.tileId)).size === tiles.length;
+const isTile = tile => FEED_IDS.includes(tile?.tileId) && typeof tile.visible === 'boolean';
 
 /** Each field's default and check. A tile's position is its place in `tiles`. */
 const FIELDS = {
   demandUnit: ['GW', unit => Object.keys(DEMAND_UNITS).includes(unit)],
   refreshMinutes: [5, minutes => REFRESH_MINUTES.includes(minutes)],
   disclaimerAccepted: [false, accepted => typeof accepted === 'boolean'],
-  tiles: [[], isTileList],
+  tiles: [[], Array.isArray],
 };
 
 /** Absent is not damaged: a setting or a tile that the stored value predates takes its default. */
@@ -26,51 +23,56 @@ function salvage(stored) {
   const value = Object.fromEntries(
     fields.map(([name, [fallback, isValid]]) => [name, isValid(stored[name]) ? stored[name] : fallback]),
   );
-  const unlisted = FEED_IDS.filter(id => !value.tiles.some(tile => tile.tileId === id));
+  const listed = new Map(value.tiles.filter(isTile).map(tile => [tile.tileId, tile]));
+  const unlisted = FEED_IDS.filter(id => !listed.has(id)).map(tileId => ({ tileId, visible: true }));
   return {
-    value: { ...value, tiles: [...value.tiles, ...unlisted.map(tileId => ({ tileId, visible: true }))] },
-    intact: fields.every(([name, [, isValid]]) => stored[name] === undefined || isValid(stored[name])),
+    value: { ...value, tiles: [...listed.values(), ...unlisted] },
+    intact:
+      listed.size === value.tiles.length &&
+      fields.every(([name, [, isValid]]) => stored[name] === undefined || isValid(stored[name])),
   };
 }
 
 /** A change applies at once. If it cannot be saved it still holds until the app closes, and goes out with the next. */
 export function createSettings({ storage, newId, onSaveFailed }) {
   const store = createStore(() => ({ ...salvage({}).value, problem: null }));
-  const changes = {};
+  /** This launch's edits. They are made again on what was stored, which may not have been readable at the time. */
+  const edits = [];
+  let stored = null;
+  const edited = value => edits.reduce((settings, edit) => ({ ...settings, ...edit(settings) }), value);
   const saved = createSavedValue({
     storage,
     key: 'settings',
     migrations: MIGRATIONS,
     salvage,
     newId,
-    onChange: (value, problem) => store.setState({ ...value, ...changes, problem }),
+    onChange(value, problem) {
+      if (problem !== 'read') stored ??= value;
+      store.setState({ ...edited(stored ?? value), problem });
+    },
   });
 
-  function change(fields) {
-    Object.assign(changes, fields);
-    store.setState(fields);
-    return saved.update(value => ({ ...value, ...changes })).catch(onSaveFailed);
+  function apply(edit) {
+    edits.push(edit);
+    store.setState(edit);
+    return saved.update(() => edited(stored)).catch(onSaveFailed);
   }
 
   return {
     store,
     load: saved.load,
-    change,
+    change: fields => apply(() => fields),
 
     showTile: (tileId, visible) =>
-      change({
-        tiles: store.getState().tiles.map(tile => (tile.tileId === tileId ? { tileId, visible } : tile)),
-      }),
+      apply(({ tiles }) => ({
+        tiles: tiles.map(tile => (tile.tileId === tileId ? { tileId, visible } : tile)),
+      })),
 
-    moveTile(tileId, position) {
-      const { tiles } = store.getState();
-      const others = tiles.filter(tile => tile.tileId !== tileId);
-      others.splice(
-        Math.max(0, position),
-        0,
-        tiles.find(tile => tile.tileId === tileId),
-      );
-      return change({ tiles: others });
-    },
+    moveTile: (tileId, position) =>
+      apply(({ tiles }) => {
+        const others = tiles.filter(tile => tile.tileId !== tileId);
+        others.splice(Math.max(0, position), 0, ...tiles.filter(tile => tile.tileId === tileId));
+        return { tiles: others };
+      }),
   };
 }
