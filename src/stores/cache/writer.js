@@ -1,32 +1,39 @@
 import { createSerialQueue } from '../../utils/serialQueue';
 import { encode } from './format';
 
-/**
- * Changes the cache's storage one step at a time. Values that fail to save go out with the next write, in the
- * same atomic batch, so that a stored status never runs ahead of its chunks.
- */
+/** Changes the cache's storage one step at a time. Each write is atomic. */
 export function createWriter(storage, onWritten) {
   const enqueue = createSerialQueue();
+  /** The newest value of each key that storage lacks, and which of those keys have failed to save. */
   const unsaved = new Map();
+  const failed = new Set();
 
-  async function flush() {
-    const batch = [...unsaved];
-    if (batch.length === 0) return;
+  async function save(keys) {
+    const batch = keys.filter(key => unsaved.has(key)).map(key => [key, unsaved.get(key)]);
     try {
-      await storage.setMany(Object.fromEntries(batch.map(([key, value]) => [key, encode(value)])));
+      if (batch.length > 0)
+        await storage.setMany(Object.fromEntries(batch.map(([key, value]) => [key, encode(value)])));
     } catch {
-      onWritten(false);
-      return;
+      for (const [key] of batch) failed.add(key);
+      return false;
     }
+    for (const key of keys) failed.delete(key);
     for (const [key, value] of batch) if (unsaved.get(key) === value) unsaved.delete(key);
-    onWritten(true);
+    return true;
   }
 
   return {
+    /** Only once a write works are earlier failures tried again, one by one, so a full disk costs little. */
     write(entries) {
+      if (entries.length === 0) return;
       for (const [key, value] of entries) unsaved.set(key, value);
-      enqueue(flush);
+      enqueue(async () => {
+        let worked = await save(entries.map(([key]) => key));
+        for (const key of [...failed]) worked &&= await save([key]);
+        onWritten(worked);
+      });
     },
+
     remove(isDoomed) {
       for (const key of [...unsaved.keys()]) if (isDoomed(key)) unsaved.delete(key);
       return enqueue(async () => {
