@@ -85,7 +85,7 @@ export async function openApp({
     : () => feed;
 
   let network = connected ? 'wifi' : 'none';
-  const netInfo = () => ({ isConnected: network !== 'none', type: network });
+  const netInfo = () => ({ isConnected: !['none', 'unknown'].includes(network), type: network });
   let onNetInfo;
   let onAppState;
   createAsyncStorage.mockReturnValue(storage);

@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { v4 as newId } from 'uuid';
+import { networkOf } from './network';
 import { openServices } from './services';
 
 /** Sample data has a database of its own, so that it can never be shown as live. */
@@ -15,7 +16,7 @@ export async function openDeviceServices({ createFeed, isSample = false }) {
 export function watchDevice({ clock, connection, toast }) {
   // Left to itself, NetInfo polls a Google address.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const onNetInfo = ({ isConnected, type }) => connection.setNetwork(isConnected === false ? null : type);
+  const onNetInfo = state => connection.setNetwork(networkOf(state));
   const stopNetInfo = NetInfo.addEventListener(onNetInfo);
   const onAppState = state => clock.setForeground(state !== 'background');
   const appState = AppState.addEventListener('change', state => {
