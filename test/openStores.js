@@ -23,15 +23,20 @@ export function withFakeClock() {
 
 let ids = 0;
 
-/** The stores on the live adapters, opened, accepted and past their first refresh. Pass another's `storage` to restart it. */
+/**
+ * The stores on the live adapters, opened, accepted and past their first refresh. Pass another's `storage` to restart it.
+ * `Date.now()` is the true time, and the phone's clock is `phone.aheadMs` ahead of it.
+ */
 export async function openStores({
   storage = createMemoryStorage(),
   providers = createFakeProviders(),
   connected = true,
   wrapFeed = gridFeed => gridFeed,
+  phone = { aheadMs: 0 },
 } = {}) {
   const services = await openServices({
     storage,
+    phoneNow: () => Date.now() + phone.aheadMs,
     newId: () => `id-${++ids}`,
     createFeed: options => wrapFeed(createLiveFeed({ ...options, fetch: providers.fetch })),
   });
@@ -54,6 +59,7 @@ export async function openStores({
     ...services,
     storage,
     providers,
+    phone,
     setConnected,
     setForeground: clock.setForeground,
     shown,
@@ -72,7 +78,7 @@ export async function openStores({
     async restart(options) {
       await pass();
       clock.setForeground(false);
-      return openStores({ storage, providers, wrapFeed, ...options });
+      return openStores({ storage, providers, wrapFeed, phone, ...options });
     },
   };
 }

@@ -135,7 +135,7 @@ test('history follows carbon actuals that come late', async () => {
   expect(textOf('stat-mean')).toContain('120');
 });
 
-test('history follows NESO’s rewrite of yesterday, without fetching Elexon’s half hours again', async () => {
+test('history follows NESO’s rewrite of yesterday, without fetching Elexon’s settled half hours again', async () => {
   const mix = { wind: 10000, solar: 2000, gas: 6000, nuclear: 4000, biomass: 1500, hydro: 500, other: 0 };
   const { providers } = await openLive({ mix: () => mix });
   await openTile('generation');
@@ -143,7 +143,12 @@ test('history follows NESO’s rewrite of yesterday, without fetching Elexon’s
   const before = providers.to('fuels').length;
   await wait(20 * MINUTE_MS);
   expect(textOf('stat-max')).toContain('80.0');
-  expect(providers.to('fuels')).toHaveLength(before);
+  expect(
+    providers
+      .to('fuels')
+      .slice(before)
+      .filter(({ url }) => !/From=2026-10-14T1[3-6]/.test(url)),
+  ).toEqual([]);
 });
 
 test('with auto-refresh off, Prices has today’s prices the next day', async () => {
@@ -215,17 +220,61 @@ test('one range’s failure does not show on another, and an hour of data is cal
   expect(textOf()).not.toMatch(TROUBLE);
 });
 
-test('a phone an hour fast is told of its clock, and recovers once it is put right', async () => {
+test('a phone an hour fast shows the providers’ time, before and after it is put right', async () => {
   const providers = createFakeProviders();
   providers.skewMs = -HOUR_MS;
   await openApp({ providers });
-  expect(textOf('status')).toBe('This phone’s clock is wrong');
   await openTile('frequency');
-  expect(textOf()).toMatch(/clock is wrong\. Set its date and time automatically/);
+  expect(textOf()).toMatch(/Last fetched 17:00.*as of 17:00:00 · 31 s ago/);
   providers.skewMs = 0;
   jest.setSystemTime(Date.now() - HOUR_MS);
   await wait(2 * SECOND_MS);
-  expect(textOf()).not.toMatch(/clock|Stale|Partly/);
+  expect(textOf('newest')).toMatch(/as of 17:00:00 · 3\d s ago/);
+  expect(textOf()).not.toMatch(TROUBLE);
+});
+
+test('when the phone is stuck on "no connection", Retry asks anyway and the reply overrules it', async () => {
+  const providers = createFakeProviders();
+  await openApp({ providers, connected: false });
+  await wait(6 * MINUTE_MS);
+  expect(providers.requests).toEqual([]);
+  await press('Retry');
+  await wait(6 * MINUTE_MS);
+  await openTile('frequency');
+  expect(textOf()).not.toMatch(TROUBLE);
+  expect(textOf('toasts')).toBe('');
+});
+
+test('a network that the phone calls unknown and not connected is tried all the same', async () => {
+  const app = await openLive();
+  await app.setNetwork('unknown');
+  await wait(6 * MINUTE_MS);
+  expect(textOf()).not.toMatch(TROUBLE);
+});
+
+test('after a refresh of one feed, the dashboard claims nothing of the others', async () => {
+  await openLive();
+  await setAutoRefresh('Off');
+  await wait(20 * MINUTE_MS);
+  await openTile('demand');
+  await press('Refresh');
+  expect(textOf('status')).toBe('Last fetched 18:20');
+  await press('Back');
+  expect(textOf('status')).toBe('Last fetched 18:00');
+  await tap('refresh');
+  expect([textOf('status'), textOf('toasts')]).toEqual(['Last fetched 18:20', '']);
+});
+
+test('a demand figure that is corrected while the app is closed is corrected in history', async () => {
+  const spikeMs = Date.parse('2026-10-14T16:00Z');
+  const app = await openLive({
+    demandMW: (timeMs, nowMs) => (timeMs === spikeMs && nowMs < TEATIME_MS + 10 * MINUTE_MS ? 38200 : 31800),
+  });
+  await openTile('demand');
+  expect(textOf('stat-max')).toContain('38.2');
+  await app.restart({ afterMs: 9 * HOUR_MS });
+  await openTile('demand');
+  expect(textOf('stat-max')).toContain('31.8');
 });
 
 test('a reading dated 14 minutes ahead is ignored, and a real dip still shows', async () => {

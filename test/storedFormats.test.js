@@ -1,11 +1,13 @@
 import { fixedGrid } from '../src/api/standIn/fixedGrid';
-import { withPartner } from '../src/stores/feeds';
-import { HOUR_MS } from '../src/utils/time';
+import { notFinal } from '../src/stores/cache/needs';
+import { FEEDS, withPartner } from '../src/stores/feeds';
+import { HOUR_MS, MINUTE_MS } from '../src/utils/time';
 import { createFakeProviders } from './fakeProviders';
 import format1 from './format-1.json';
 import format2 from './format-2.json';
+import format3 from './format-3.json';
 import { createMemoryStorage } from './memoryStorage';
-import { lastMs, openStores, withFakeClock } from './openStores';
+import { lastMs, openStores, pass, withFakeClock } from './openStores';
 
 withFakeClock();
 
@@ -13,6 +15,7 @@ withFakeClock();
 test.each([
   [1, format1],
   [2, format2],
+  [3, format3],
 ])('data stored in format %i opens whole', async (_, stored) => {
   const app = await openStores({ storage: createMemoryStorage(stored), connected: false });
 
@@ -80,4 +83,40 @@ test('a hole that format 1 had settled heals, and its generation follows NESO ag
   expect(app.summary('frequency', 'milliHz', lastMs(12 * HOUR_MS)).count).toBe(12 * 240 - 1);
   expect(app.summary('generation', 'solar', lastMs(12 * HOUR_MS))).toMatchObject({ mean: 2500, count: 23 });
   expect(app.summary('generation', 'wind', lastMs(12 * HOUR_MS)).mean).toBe(10000);
+});
+
+describe.each([
+  [1, format1],
+  [2, format2],
+])('what format %i cached', (_, stored) => {
+  const open = async options => openStores({ storage: createMemoryStorage(stored), ...options });
+
+  test('keeps its forecast mark, and the mix its estimates once', async () => {
+    const { cache } = await open({ connected: false });
+    expect(cache.statusOf('carbon').latest.values).toEqual({ grams: 127, forecast: 1 });
+    expect(cache.statusOf('generation').latest.values).toMatchObject({ wind: 10000, hasEstimates: 1 });
+  });
+
+  test('of half hours is judged again when next opened', async () => {
+    const providers = createFakeProviders({
+      grid: { ...fixedGrid, demandMW: timeMs => (timeMs % HOUR_MS ? 12 : 25000) },
+    });
+    const app = await open({ providers });
+    await app.visit('demand', 24 * HOUR_MS);
+    expect(app.summary('demand', 'mw', lastMs(24 * HOUR_MS))).toMatchObject({ mean: 25000, count: 23 });
+  });
+
+  test('of frequency is final, but for its last ten minutes', async () => {
+    const app = await open({ connected: false });
+    await app.cache.read('frequency', lastMs(HOUR_MS));
+    const settled = { fromMs: Date.now() - 59 * MINUTE_MS, toMs: Date.now() - 11 * MINUTE_MS };
+    expect(notFinal(FEEDS.frequency, app.cache.chunksOf('frequency'), settled, Date.now())).toEqual([]);
+  });
+});
+
+test('format 1’s working copy of the estimates is removed', async () => {
+  const storage = createMemoryStorage({ ...format1, 'cache/notes/embedded': '{"version":1}' });
+  await openStores({ storage });
+  await pass();
+  expect(storage.values.has('cache/notes/embedded')).toBe(false);
 });

@@ -1,5 +1,5 @@
 /**
- * `kind` is network, timeout, http, malformed, tooLarge or clock. The message names the cause for people.
+ * `kind` is network, timeout, http, malformed or tooLarge. The message names the cause for people.
  * `replied` is false when no HTTP reply arrived, which is how being offline is told from a failing provider.
  * `retryAtMs` is when a provider that is limiting requests may be asked again.
  */
@@ -15,8 +15,6 @@ export class FeedError extends Error {
 }
 
 export const TIMEOUT_MS = 15000;
-
-export const WRONG_CLOCK = 'This phone’s clock is wrong. Set its date and time automatically.';
 
 const HTTP_CAUSES = { 403: 'refused the request', 429: 'is limiting requests' };
 

@@ -1,4 +1,3 @@
-import { believedCarbon } from '../utils/impossible';
 import { isoInstant, parseInstant } from '../utils/isoTime';
 import { CARBON_GRAMS } from '../utils/limits';
 import { ceilTo, DAY_MS, floorTo, HALF_HOUR_MS } from '../utils/time';
@@ -30,9 +29,9 @@ function rowsOf(json) {
   return json.data;
 }
 
-/** The actual where there is one (a 0 is false), else the forecast. */
+/** Periods of `{timeMs, actual, forecast}`. An actual of 0 is a placeholder. */
 export function parseCarbon(replies, range) {
-  const periods = readPoints(replies.flatMap(rowsOf), {
+  return readPoints(replies.flatMap(rowsOf), {
     provider: CARBON_INTENSITY,
     range,
     field: 'intensity',
@@ -48,11 +47,14 @@ export function parseCarbon(replies, range) {
       };
     },
   });
-  return believedCarbon(periods)
+}
+
+/** The actual where there is one, else the forecast. */
+export const toCarbonPoints = periods =>
+  periods
     .map(({ timeMs, actual, forecast }) => ({
       timeMs,
       value: actual ?? forecast,
       estimated: actual === null,
     }))
     .filter(({ value }) => value !== null);
-}

@@ -42,7 +42,7 @@ const METHODS = [
       estimated: false,
     },
   ],
-  ['getEstimates', RANGE, 5, { timestamp, windMW: number, solarMW: number, provisional: true }],
+  ['getEstimates', RANGE, 5, { timestamp, windMW: number, solarMW: number }],
   ['getPrices', '2026-10-13', 48, { timestamp, priceGBPperMWh: number }],
   ['getGasStorage', 30, 31, { date: expect.stringMatching(/^\d{4}-\d\d-\d\d$/), stockGWh: number }],
 ];

@@ -2,7 +2,7 @@ import { NEVER_ABORTED, sleep, throwIfAborted, untilAborted } from '../utils/can
 import { parseJson } from '../utils/json';
 import { createSharing } from '../utils/sharing';
 import { FeedError, httpError, malformedError, networkError, TIMEOUT_MS, timeoutError } from './FeedError';
-import { repliedAtMs, retryAtMs } from './replyTimes';
+import { retryAtMs, sentWithin } from './replyTimes';
 
 export const USER_AGENT = 'GridTrace/1.1';
 const MAX_REPLY_BYTES = 10_000_000;
@@ -15,7 +15,7 @@ function refuseIfTooLarge(provider, size) {
 }
 
 /**
- * Returns `(provider, url, {body?, signal?}) => {json, repliedMs}`. A body makes it a POST.
+ * Returns `(provider, url, {body?, signal?}) => {provider, json, sent}`. A body makes it a POST.
  * Identical requests in flight share a reply.
  */
 export function createHttp({ fetch, now }) {
@@ -38,13 +38,12 @@ export function createHttp({ fetch, now }) {
       const { ok, status, headers } = response;
       replied = true;
       if (!ok) throw httpError(provider, status, status === 429 ? retryAtMs(headers, now()) : null);
-      const repliedMs = repliedAtMs(headers, now());
       refuseIfTooLarge(provider, Number(headers.get('content-length')));
       const text = await response.text().catch(lost);
       refuseIfTooLarge(provider, text.length);
       const json = parseJson(text);
       if (json === undefined) throw malformedError(provider, 'a reply that is cut off or is not data');
-      return { json, repliedMs };
+      return { provider, json, sent: sentWithin(headers) };
     }
 
     const deadline = sleep(TIMEOUT_MS, transfer.signal).then(() => {

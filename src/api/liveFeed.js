@@ -1,14 +1,18 @@
 import {
+  believedCarbon,
+  believedDemand,
+  believedEstimates,
   believedFlows,
+  believedGas,
   believedMixes,
   CARBON_LOOK_BACK_MS,
   FUEL_NEIGHBOURS,
   SPOT_STEP_MS,
 } from '../utils/impossible';
 import { isoDate } from '../utils/isoTime';
-import { HALF_HOUR_MS, isInRange, MINUTE_MS } from '../utils/time';
+import { CLOCK_SLACK_MS, HALF_HOUR_MS, isInRange } from '../utils/time';
 import { lastUkDates, ukDayRange } from '../utils/ukTime';
-import { CARBON_INTENSITY, carbonUrls, parseCarbon } from './carbonIntensity';
+import { CARBON_INTENSITY, carbonUrls, parseCarbon, toCarbonPoints } from './carbonIntensity';
 import {
   demandUrl,
   ELEXON,
@@ -27,78 +31,96 @@ import { embeddedUrl, NESO, NESO_LIMIT, parseEmbedded } from './neso';
 import { createRateLimit } from './rateLimit';
 import { toEstimate, toFlows, toGenerationInterval, toPricePoint, toReadings } from './records';
 
-/** A reading dated later than this after the reply that carried it is false. */
-const AHEAD_OF_REPLY_MS = MINUTE_MS;
+const upTo = (lastMs, { fromMs, toMs }) => ({ fromMs, toMs: Math.min(toMs, lastMs) });
 
-const upToReply = ({ fromMs, toMs }, { repliedMs }) => ({
-  fromMs,
-  toMs: Math.min(toMs, repliedMs + AHEAD_OF_REPLY_MS),
-});
-
-const within = (range, points) => points.filter(({ timeMs }) => isInRange(range, timeMs));
+/**
+ * For a reply that has parsed, and so is no error or login page: the range's points that can be `believed`.
+ * The caller hears when the reply was sent, and which times held something impossible.
+ */
+function accept({ provider, sent }, { range, points, believed = points }, { onReply }) {
+  const isWanted = ({ timeMs }) => isInRange(range, timeMs);
+  const kept = believed !== points && new Set(believed);
+  const refused = kept ? points.filter(point => !kept.has(point) && isWanted(point)) : [];
+  onReply?.({ provider, sent, refusedMs: refused.map(({ timeMs }) => timeMs) });
+  return believed.filter(isWanted);
+}
 
 /** GridFeed (see records.js) on the four public providers. */
 export function createLiveFeed({ fetch = globalThis.fetch, now = Date.now } = {}) {
   const http = createHttp({ fetch, now });
-  const nesoTurn = createRateLimit({ ...NESO_LIMIT, now });
+  const nesoTurn = createRateLimit(NESO_LIMIT);
+  const notAhead = range => upTo(now() + CLOCK_SLACK_MS, range);
 
-  async function elexonPoints(urlOf, parse, range, signal) {
-    const reply = await http(ELEXON, urlOf(range), { signal });
-    return parse(reply.json, upToReply(range, reply));
+  async function elexonPoints({ urlOf, parse, believe }, range, options) {
+    const reply = await http(ELEXON, urlOf(range), options);
+    const points = parse(reply.json, notAhead(range));
+    return accept(reply, { range, points, believed: believe?.(points) }, options);
   }
 
   /** Asks past both ends of the range, since a moment is believed or not by its neighbours. */
-  async function fuels(believed, range, { spot = false, signal }) {
-    const stepMs = spot ? SPOT_STEP_MS : HALF_HOUR_MS;
+  async function fuels({ believe, isPublished }, range, options) {
+    const stepMs = options.spot ? SPOT_STEP_MS : HALF_HOUR_MS;
     const marginMs = FUEL_NEIGHBOURS * stepMs;
     const widened = { fromMs: range.fromMs - marginMs, toMs: range.toMs + marginMs };
-    const points = await elexonPoints(asked => fuelsUrl(asked, stepMs), parseFuels, widened, signal);
-    return within(range, believed(fuelMoments(points), spot));
+    const reply = await http(ELEXON, fuelsUrl(widened, stepMs), options);
+    const moments = fuelMoments(parseFuels(reply.json, notAhead(widened)));
+    const believed = believe(moments, options.spot);
+    return accept(reply, { range, points: moments.filter(isPublished), believed }, options);
   }
 
   return {
-    async getFrequency(range, { signal } = {}) {
-      return toReadings('frequency', await elexonPoints(frequencyUrl, parseFrequency, range, signal), now());
+    async getFrequency(range, options = {}) {
+      const route = { urlOf: frequencyUrl, parse: parseFrequency };
+      return toReadings('frequency', await elexonPoints(route, range, options), now());
     },
 
-    async getDemand(range, { signal } = {}) {
-      return toReadings('demand', await elexonPoints(demandUrl, parseDemand, range, signal), now());
+    async getDemand(range, options = {}) {
+      const route = { urlOf: demandUrl, parse: parseDemand, believe: believedDemand };
+      return toReadings('demand', await elexonPoints(route, range, options), now());
     },
 
-    async getCarbon(range, { signal } = {}) {
+    async getCarbon(range, options = {}) {
       const widened = { ...range, fromMs: range.fromMs - CARBON_LOOK_BACK_MS };
-      const replies = await Promise.all(
-        carbonUrls(widened).map(url => http(CARBON_INTENSITY, url, { signal })),
-      );
-      if (replies.length === 0) return [];
-      // Later periods come too, as forecasts, and must not pass for the half hour in progress.
-      const begun = { ...widened, toMs: Math.min(range.toMs, replies[0].repliedMs) };
+      const replies = await Promise.all(carbonUrls(widened).map(url => http(CARBON_INTENSITY, url, options)));
       const bodies = replies.map(reply => reply.json);
-      return toReadings('carbon', within(range, parseCarbon(bodies, begun)), now());
+      // Later periods come too, as forecasts, and must not pass for the half hour in progress.
+      const points = parseCarbon(bodies, upTo(now(), widened));
+      const periods = accept(replies.at(-1), { range, points, believed: believedCarbon(points) }, options);
+      return toReadings('carbon', toCarbonPoints(periods), now());
     },
 
     async getGeneration(range, options = {}) {
-      return (await fuels(believedMixes, range, options)).map(toGenerationInterval);
+      const part = { believe: believedMixes, isPublished: ({ mix }) => mix !== null };
+      return (await fuels(part, range, options)).map(toGenerationInterval);
     },
 
-    async getEstimates(range, { signal, onWait } = {}) {
-      await nesoTurn({ signal, onWait });
-      const { json } = await http(NESO, embeddedUrl(range), { signal });
-      return parseEmbedded(json, range).map(point => toEstimate(point, now()));
+    async getEstimates(range, options = {}) {
+      await nesoTurn(options);
+      const reply = await http(NESO, embeddedUrl(range), options);
+      const points = parseEmbedded(reply.json, range);
+      return accept(reply, { range, points, believed: believedEstimates(points) }, options).map(toEstimate);
     },
 
     async getInterconnectors(range, options = {}) {
-      return (await fuels(believedFlows, range, options)).flatMap(toFlows);
+      const part = { believe: believedFlows, isPublished: ({ flows }) => Object.keys(flows).length > 0 };
+      return (await fuels(part, range, options)).flatMap(toFlows);
     },
 
-    async getPrices(date, { signal } = {}) {
-      return (await elexonPoints(priceUrl, parsePrices, ukDayRange(date), signal)).map(toPricePoint);
+    async getPrices(date, options = {}) {
+      const route = { urlOf: priceUrl, parse: parsePrices };
+      return (await elexonPoints(route, ukDayRange(date), options)).map(toPricePoint);
     },
 
-    async getGasStorage(days, { signal } = {}) {
+    async getGasStorage(days, options = {}) {
       const range = lastUkDates(days, now());
-      const { json } = await http(NATIONAL_GAS, GAS_URL, { body: gasBody(range), signal });
-      return parseGas(json, range).map(({ timeMs, value }) => ({ date: isoDate(timeMs), stockGWh: value }));
+      const reply = await http(NATIONAL_GAS, GAS_URL, { ...options, body: gasBody(range) });
+      const points = parseGas(reply.json, range);
+      return accept(reply, { range, points, believed: believedGas(points) }, options).map(
+        ({ timeMs, value }) => ({
+          date: isoDate(timeMs),
+          stockGWh: value,
+        }),
+      );
     },
   };
 }

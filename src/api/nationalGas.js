@@ -1,4 +1,3 @@
-import { believedGas } from '../utils/impossible';
 import { isoDate, parseDate, parseInstant } from '../utils/isoTime';
 import { GAS_GWH } from '../utils/limits';
 import { malformedError } from './FeedError';
@@ -21,7 +20,7 @@ export function parseGas(json, range) {
   if (!Array.isArray(json)) throw malformedError(NATIONAL_GAS);
   const items = json.filter(item => item?.publicationId === STOCK_ITEM && Array.isArray(item.publications));
   if (json.length > 0 && items.length === 0) throw malformedError(NATIONAL_GAS);
-  const days = readPoints(
+  return readPoints(
     items.flatMap(item => item.publications),
     {
       provider: NATIONAL_GAS,
@@ -34,5 +33,4 @@ export function parseGas(json, range) {
       }),
     },
   );
-  return believedGas(days);
 }

@@ -27,7 +27,7 @@ function dayRangeOf(dateText) {
   return Number.isNaN(dateMs) ? null : ukDayRange(isoDate(dateMs));
 }
 
-/** Points of `{timeMs, windMW, solarMW}`. */
+/** Points of `{timeMs, period, windMW, solarMW}`. */
 export function parseEmbedded(json, range) {
   if (json?.success === false) throw malformedError(NESO, 'an error instead of data');
   const days = new Map();
@@ -47,7 +47,7 @@ export function parseEmbedded(json, range) {
       const windMW = numberIn(row.EMBEDDED_WIND_GENERATION, EMBEDDED_MW);
       const solarMW = numberIn(row.EMBEDDED_SOLAR_GENERATION, EMBEDDED_MW);
       const usable = windMW !== null && solarMW !== null && timeMs <= day?.toMs;
-      return { timeMs, value: usable ? windMW + solarMW : null, windMW, solarMW };
+      return { timeMs, value: usable ? windMW + solarMW : null, period, windMW, solarMW };
     },
   });
 }

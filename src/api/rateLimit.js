@@ -5,7 +5,9 @@ import { isWithin } from '../utils/time';
  * Returns `({signal?, onWait?}) => promise`, which resolves when one more request keeps to `calls` in any `periodMs`.
  * Every request counts, since on a phone a stalled download looks like one that never arrived.
  */
-export function createRateLimit({ calls, periodMs, reason, now }) {
+export function createRateLimit({ calls, periodMs, reason }) {
+  // The phone's own clock, which a correction to the app's does not move.
+  const now = () => Date.now();
   let recentMs = [];
 
   function waitMs() {

@@ -1,8 +1,6 @@
 import { isoInstant } from '../utils/isoTime';
 import { LINKS } from '../utils/links';
 import { SOURCES } from '../utils/mix';
-import { DAY_MS } from '../utils/time';
-import { ukDate } from '../utils/ukTime';
 
 /**
  * GridFeed, which the live feed and the stand-in both implement. A range is `{fromMs, toMs}`, both ends
@@ -13,14 +11,16 @@ import { ukDate } from '../utils/ukTime';
  *   getGeneration(range), metered only, so with no solar or small wind
  *     GenerationInterval {timestamp, windMW, solarMW, gasMW, nuclearMW, biomassMW, hydroMW, otherMW, estimated}
  *   getEstimates(range), of solar and small wind, which may run ahead of the clock
- *     Estimate {timestamp, windMW, solarMW, provisional}
+ *     Estimate {timestamp, windMW, solarMW}
  *   getInterconnectors(range)
  *     InterconnectorFlow {timestamp, countryCode (null if unknown), linkName, flowMW (import > 0), estimated}
  *   getPrices(ukDate)    PricePoint {timestamp, priceGBPperMWh}
  *   getGasStorage(days)  GasStorageDay {date, stockGWh}
  *
- * Each also takes `{signal, spot, onWait}`. `signal` cancels it. `spot` asks for generation or flows every 5 minutes
+ * Each also takes `{signal, spot, onWait, onReply}`. `signal` cancels it. `spot` asks for generation or flows every 5 minutes
  * rather than by the half hour. `onWait(reason)` hears of a wait for a provider's rate limit, and null when it ends.
+ * `onReply({provider, sent, refusedMs})` hears of each good reply: the range in which it was sent, or null if it does
+ * not say, and the times at which it held an impossible value.
  */
 
 const UNITS = { demand: 'MW', frequency: 'Hz', carbon: 'gCO2/kWh' };
@@ -41,12 +41,10 @@ export const toGenerationInterval = ({ timeMs, mix }) => ({
   estimated: false,
 });
 
-/** A day's estimates are a forecast until they are rewritten, at some time on the day after. */
-export const toEstimate = ({ timeMs, windMW, solarMW }, nowMs) => ({
+export const toEstimate = ({ timeMs, windMW, solarMW }) => ({
   timestamp: isoInstant(timeMs),
   windMW,
   solarMW,
-  provisional: ukDate(timeMs + DAY_MS) >= ukDate(nowMs),
 });
 
 /** From MW by Elexon's code for each link. */

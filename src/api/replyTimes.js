@@ -1,6 +1,5 @@
 import { parseDate } from '../utils/isoTime';
-import { CLOCK_SLACK_MS, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
-import { FeedError, WRONG_CLOCK } from './FeedError';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
 
 const HTTP_DATE = /^\w{3}, (\d\d) (\w{3}) (\d{4}) (\d\d):(\d\d):(\d\d) GMT$/;
 const DEFAULT_RETRY_MS = 15 * MINUTE_MS;
@@ -15,23 +14,20 @@ function parseHttpDate(text) {
 
 const parseSecondsAsMs = text => (/^\d+$/.test(text ?? '') ? text * SECOND_MS : NaN);
 
-/**
- * When the reply was sent, by the provider's clock if it says. Throws if that shows the phone's clock to be wrong,
- * because requests are built from it. A reply that a cache has held is no evidence.
- */
-export function repliedAtMs(headers, nowMs) {
-  const datedMs = parseHttpDate(headers.get('date'));
-  const cachedForMs = parseSecondsAsMs(headers.get('age'));
-  if (Number.isNaN(datedMs)) return nowMs;
-  if (cachedForMs > 0) return datedMs + cachedForMs;
-  if (Math.abs(datedMs - nowMs) > CLOCK_SLACK_MS) throw new FeedError('clock', WRONG_CLOCK);
-  return datedMs;
+/** The range in which a reply was sent, from its `Date` to that plus its `Age`, or null if it does not say. */
+export function sentWithin(headers) {
+  const fromMs = parseHttpDate(headers.get('date'));
+  return Number.isNaN(fromMs) ? null : { fromMs, toMs: fromMs + (parseSecondsAsMs(headers.get('age')) || 0) };
 }
 
-/** When a 429 allows the next request. `Retry-After` is seconds or a date. */
+/**
+ * When a 429 allows the next request. `Retry-After` is seconds or a date. It runs from the reply's own time where
+ * that is given, since the app's may yet be corrected.
+ */
 export function retryAtMs(headers, nowMs) {
   const text = headers.get('retry-after');
+  const sentMs = sentWithin(headers)?.toMs ?? nowMs;
   const waitMs =
-    [parseSecondsAsMs(text), parseHttpDate(text) - nowMs].find(ms => ms >= 0) ?? DEFAULT_RETRY_MS;
-  return nowMs + Math.min(waitMs, MAX_RETRY_MS);
+    [parseSecondsAsMs(text), parseHttpDate(text) - sentMs].find(ms => ms >= 0) ?? DEFAULT_RETRY_MS;
+  return sentMs + Math.min(waitMs, MAX_RETRY_MS);
 }

@@ -9,7 +9,6 @@ import { useReadings, useRollingLoad, useRollingRange } from '../stores/rangeHoo
 import { formatSigned } from '../utils/formatNumber';
 import { formatDate } from '../utils/formatTime';
 import { ninetyDays, yearOnYear } from '../utils/gas';
-import { believedGas } from '../utils/impossible';
 import { pointsIn } from '../utils/series';
 import { clipSpans, slotSpan } from '../utils/spans';
 import { DAY_MS } from '../utils/time';
@@ -22,8 +21,7 @@ const HISTORY_MS = FEEDS.gas.recentMs - DAY_MS;
 
 function Stock({ latest, load }) {
   const { series, range, unloaded } = useReadings('gas', 'gwh', useRollingRange('gas', HISTORY_MS));
-  // A reply leaves out a false day, but that erases nothing already cached.
-  const days = useMemo(() => believedGas(pointsIn(series, range)), [series, range]);
+  const days = useMemo(() => pointsIn(series, range), [series, range]);
   const newest = { timeMs: latest.timeMs, value: latest.values.gwh };
   const change = yearOnYear(days, newest);
   const chart = ninetyDays(days, latest.timeMs);

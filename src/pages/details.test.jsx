@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeProviders } from '../../test/fakeProviders';
 import { openApp, openTile, press, tap, textOf, touchChart, wait } from '../../test/openApp';
 import { TEATIME_MS, withFakeClock } from '../../test/openStores';
 import { fixedGrid } from '../api/standIn/fixedGrid';
@@ -77,12 +78,16 @@ test('gas with nothing near last year’s date says "No comparison"', async () =
   expect(textOf('year-on-year')).toMatch(/9,000 GWh No comparison$/);
 });
 
-test('a gas spike cached while it was new is left out once later days expose it', async () => {
+test('a gas spike that was believed while it stood alone is withdrawn once the days before it come', async () => {
   const spikeMs = Date.parse('2026-10-14');
-  const app = await openApp({ grid: { gasGWh: timeMs => (timeMs === spikeMs ? 15000 : 9000) } });
-  app.grid.gasGWh = timeMs => (timeMs === spikeMs ? null : 9000);
-  await app.restart({ afterMs: 4 * DAY_MS });
+  const providers = createFakeProviders();
+  providers.grid.gasGWh = timeMs => (timeMs === spikeMs ? 15000 : null);
+  const app = await openApp({ providers });
+  expect(textOf('tile-gas')).toContain('15,000');
+  providers.grid.gasGWh = timeMs => (timeMs === spikeMs ? 15000 : 9000);
+  await app.restart({ afterMs: 2 * HOUR_MS });
   await openTile('gas');
+  expect(textOf('newest')).toMatch(/^9,000 GWh as of 13 Oct/);
   expect(screen.getByTestId('chart')).toHaveAccessibleName(/This year: between 9,000 GWh and 9,000 GWh/);
 });
 

@@ -14,7 +14,7 @@ import { FEED_IDS, FEEDS } from './feeds';
 export const rowValue = (feed, { timeMs, values }) => ({
   stored: feed.metric.read(values),
   timeMs,
-  estimated: values.estimated === 1,
+  estimated: feed.metric.isEstimated?.(values) ?? false,
 });
 
 /** Null unless there is a row and it lacks nothing. */

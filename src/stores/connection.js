@@ -5,9 +5,11 @@ export function createConnection() {
   const store = createStore(() => ({
     /** The kind of network that the device claims, null for none, and undefined until it says. */
     network: undefined,
+    /** The device has claimed a network, or a reply has overruled it. Until then, only the user can ask. */
+    connected: false,
     /** The device has no network, or a full refresh got no reply. The next reply ends it. */
     offline: false,
-    /** Null while nothing may be requested. It is aborted when whatever is in flight becomes obsolete. */
+    /** Null in the background and before the disclaimer. It is aborted when whatever is in flight becomes obsolete. */
     signal: null,
   }));
   let allowed = false;
@@ -15,16 +17,18 @@ export function createConnection() {
 
   function renew(fields) {
     controller?.abort();
-    const { network } = { ...store.getState(), ...fields };
-    controller = allowed && network ? new AbortController() : null;
+    controller = allowed ? new AbortController() : null;
     store.setState({ ...fields, signal: controller?.signal ?? null });
   }
 
   return {
     store,
     cancelRequests: () => renew(),
+    /** Whether the app may make a request of its own accord. */
+    mayAsk: () => allowed && store.getState().connected,
+    noteReply: () => store.setState({ connected: true, offline: false }),
+    noteSilence: () => store.setState({ offline: true }),
 
-    /** Requests are allowed in the foreground, once the disclaimer is accepted. */
     setAllowed(isAllowed) {
       if (isAllowed === allowed) return;
       allowed = isAllowed;
@@ -33,11 +37,7 @@ export function createConnection() {
 
     setNetwork(network) {
       if (network !== store.getState().network)
-        renew({ network, ...(network === null && { offline: true }) });
-    },
-
-    setOffline(offline) {
-      if (offline !== store.getState().offline) store.setState({ offline });
+        renew({ network, connected: network !== null, ...(network === null && { offline: true }) });
     },
   };
 }

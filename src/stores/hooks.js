@@ -1,10 +1,9 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { WRONG_CLOCK } from '../api/FeedError';
 import { isStale } from '../utils/freshness';
 import { floorTo, HOUR_MS } from '../utils/time';
-import { FEED_IDS, FEEDS } from './feeds';
+import { FEEDS } from './feeds';
 
 export const ServicesContext = createContext(null);
 
@@ -57,6 +56,3 @@ export function useFeed(feedId) {
   const stale = useStale(feedId);
   return { latest, lastSuccessMs, error, offline, loading, waiting, stale, muted: stale || error !== null };
 }
-
-export const useWrongClock = () =>
-  useCache(({ status }) => FEED_IDS.some(id => status[id].lastError === WRONG_CLOCK));

@@ -1,89 +1,103 @@
 import { createStore } from 'zustand/vanilla';
 import { throwIfAborted } from '../utils/cancel';
+import { rangeOf } from '../utils/spans';
 import { DAY_MS } from '../utils/time';
 import { spansNeeded } from './cache/needs';
-import { FEEDS, withPartner } from './feeds';
-import { drainQueue, planRequests } from './loadQueue';
-import { isLimited, NEEDED } from './refresh';
+import { byFeed, FEEDS, withPartner } from './feeds';
+import { drainQueue, planRequests, withFailed } from './loadQueue';
+import { isByUser, isLimited } from './refresh';
 import { toFailure } from './request';
 
-/** How much of a range Refresh asks for again, final or not. */
+/** How much of a range a manual refresh asks for again, final or not. */
 const REDO_MS = DAY_MS;
 
 const STARTING = { loading: true, error: null, waiting: null };
 
-/** Keeps one cached feed's part of a load going until the returned function is called. */
-function follow({ cache, connection, refresh, request, now }, feed, rangeAt, report) {
-  let controller = null;
-  /** The passes so far, resolving to the error that ended the last. */
-  let passes = null;
-  let busy = false;
+/**
+ * A load's next state, by its state and the event. Entering `loading` starts a pass, which fetches what the range needs.
+ * `outdated` is a pass that a refresh has overtaken, so another follows, unless this one fails.
+ */
+const NEXT_STATE = {
+  loading: { restart: 'loading', refreshed: 'outdated', finish: 'loaded', fail: 'failed' },
+  outdated: { restart: 'loading', refreshed: 'outdated', finish: 'loading', fail: 'failed' },
+  loaded: { restart: 'loading', refreshed: 'loading' },
+  failed: { restart: 'loading', refreshed: 'loading' },
+};
 
-  async function send({ span }, signal, onWait) {
+/** Returns `(feed, range, {options, signal, report}) => error`, which fetches what the range needs. Null is success. */
+function createPass({ cache, connection, refresh, request, now }) {
+  /** Kept between loads, so that opening a screen again does not start with what failed. */
+  const failedSpans = byFeed(() => []);
+
+  async function send(feed, { kind, span }, { signal, report }) {
     try {
       throwIfAborted(signal);
-      if (!span) return (await refresh.run([feed.id], NEEDED))[0]?.error;
-      const range = { fromMs: span[0], toMs: span[1] - 1 };
-      const askedAtMs = now();
-      const rows = await request(feed, range, { signal, onWait });
-      return await cache.put(feed.id, { rows, range, askedAtMs }, signal);
+      if (kind === 'refresh') return (await refresh.one(feed.id, 'load')).error;
+      const answer = await request(feed, rangeOf(span), { signal, onWait: waiting => report({ waiting }) });
+      return await cache.put(feed.id, answer, { signal });
     } catch (error) {
       throwIfAborted(signal);
+      failedSpans[feed.id] = withFailed(failedSpans[feed.id], span);
       return toFailure(error);
     }
   }
 
-  /** Fetches what the range, as it stood at `atMs`, needs. */
-  async function pass(signal, atMs, options) {
-    const set = fields => signal.aborted || report(fields);
-    let error = null;
-    try {
-      throwIfAborted(signal);
-      busy = true;
-      const range = rangeAt(atMs);
-      await cache.read(feed.id, range);
-      const needed = spansNeeded(feed, cache.chunksOf(feed.id), range, now(), options);
-      if (needed.length > 0 && connection.store.getState().signal) {
-        set(STARTING);
-        const sendOne = each => send(each, signal, waiting => set({ waiting }));
-        error = await drainQueue(feed, planRequests(feed, needed, now()), sendOne, signal);
-      }
-    } catch (thrown) {
-      if (!signal.aborted) error = toFailure(thrown);
-    }
-    if (!signal.aborted) busy = false;
-    set({ loading: false, error: error?.message ?? null, waiting: null });
-    return error;
-  }
+  return async (feed, range, run) => {
+    await cache.read(feed.id, range);
+    const needed = spansNeeded(feed, cache.chunksOf(feed.id), range, now(), run.options);
+    if (needed.length === 0 || !connection.mayAsk()) return null;
+    run.report(STARTING);
+    const requests = planRequests(feed, needed, failedSpans[feed.id], now());
+    return drainQueue(feed, requests, each => send(feed, each, run), run.signal);
+  };
+}
 
-  function restart(atMs, options) {
+/** Keeps one cached feed's part of a load going until the returned function is called. */
+function follow({ connection, refresh, pass, now }, feed, rangeAt, report) {
+  let state = 'loaded';
+  let controller = null;
+  let failure = null;
+  /** Passes cover the range as it stood at the last refresh, so that none chases the clock. */
+  let upToMs = null;
+
+  async function startPass(options) {
     controller?.abort();
     controller = new AbortController();
-    report(STARTING);
-    passes = pass(controller.signal, atMs, options);
-  }
-
-  /** A load that has failed waits for a success that comes after that, and sits out a 429. */
-  function resume(atMs) {
     const { signal } = controller;
-    const wasBusy = busy;
-    passes = passes.then(error =>
-      error && (wasBusy || isLimited(error, now())) ? error : pass(signal, atMs),
+    const { fromMs, toMs } = rangeAt(upToMs);
+    const run = { options, signal, report: fields => signal.aborted || report(fields) };
+    const error = await pass(feed, { fromMs, toMs: Math.min(toMs, upToMs) }, run).catch(
+      thrown => signal.aborted || toFailure(thrown),
     );
+    if (!signal.aborted) dispatch(error ? 'fail' : 'finish', { error });
   }
 
+  function dispatch(event, { atMs = upToMs, options, error = null }) {
+    if (event === 'refreshed' && failure && isLimited(failure, now())) return;
+    state = NEXT_STATE[state][event];
+    upToMs = atMs;
+    failure = error;
+    if (event === 'restart') report(STARTING);
+    if (state === 'loading') startPass(options);
+    else if (state !== 'outdated') report({ loading: false, error: error?.message ?? null, waiting: null });
+  }
+
+  function onRefreshEnded({ cause, startedMs: atMs, error }) {
+    const redoFromMs = cause === 'manual' ? atMs - REDO_MS : undefined;
+    if (isByUser(cause)) dispatch('restart', { atMs, options: { askedSinceMs: atMs, redoFromMs } });
+    else if (!error) dispatch('refreshed', { atMs });
+  }
+
+  const endedOf = ({ feeds }) => feeds[feed.id].ended;
   const unsubscribes = [
-    connection.store.subscribe((state, before) => state.signal !== before.signal && restart(now())),
-    refresh.store.subscribe((state, before) => {
-      const { ended } = state.feeds[feed.id];
-      if (ended === before.feeds[feed.id].ended) return;
-      const { atMs, cause, succeeded } = ended;
-      if (cause.byUser)
-        restart(atMs, { askedSinceMs: atMs, redoFromMs: cause.redo ? atMs - REDO_MS : undefined });
-      else if (succeeded) resume(atMs);
-    }),
+    connection.store.subscribe(
+      ({ signal }, before) => signal !== before.signal && dispatch('restart', { atMs: now() }),
+    ),
+    refresh.store.subscribe(
+      (after, before) => endedOf(after) !== endedOf(before) && onRefreshEnded(endedOf(after)),
+    ),
   ];
-  restart(now());
+  dispatch('restart', { atMs: now() });
 
   return () => {
     for (const unsubscribe of unsubscribes) unsubscribe();
@@ -92,16 +106,15 @@ function follow({ cache, connection, refresh, request, now }, feed, rangeAt, rep
 }
 
 /**
- * One screen's hold on a range, `rangeAt(nowMs)`. While started it reads the range from storage, fetches what that
- * lacks, and looks again after each of the feed's refreshes. `store` holds its own `{loading, error, waiting}`.
+ * Returns `(feedId, rangeAt) => {store, start}`: one screen's hold on a range, `rangeAt(nowMs)`. From `start`, which
+ * returns the function that stops it, it keeps the range loaded. `store` holds its own `{loading, error, waiting}`.
  */
-export function createLoad(services, feedId, rangeAt) {
-  const store = createStore(() => STARTING);
-  return {
-    store,
+export function createLoads(stores) {
+  const services = { ...stores, pass: createPass(stores) };
+  return (feedId, rangeAt) => {
+    const store = createStore(() => STARTING);
 
-    /** Returns the function that stops it. */
-    start() {
+    function start() {
       const ids = withPartner(feedId);
       const parts = ids.map(() => STARTING);
       const first = field => parts.find(part => part[field])?.[field] ?? null;
@@ -116,6 +129,8 @@ export function createLoad(services, feedId, rangeAt) {
         }),
       );
       return () => stops.forEach(stop => stop());
-    },
+    }
+
+    return { store, start };
   };
 }

@@ -1,5 +1,6 @@
 import { holdReplies, NEVER } from '../../test/fakeProviders';
-import { lastMs, openStores, pass, withFakeClock } from '../../test/openStores';
+import { lastMs, openStores, pass, TEATIME_MS, withFakeClock } from '../../test/openStores';
+import { lengthMs } from '../utils/spans';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
 
 withFakeClock();
@@ -77,8 +78,78 @@ test('a day that always fails holds up no other, and three failures in a row end
   const app = await openStores();
   app.providers.on('frequency', reply => fromOf(reply.url).startsWith('12') && (reply.status = 500));
   expect((await app.visit('frequency', WEEK_MS)).error).toMatch(/500/);
-  expect(app.unloaded('frequency', lastMs(WEEK_MS)).map(([fromMs, toMs]) => toMs - fromMs)).toEqual([DAY_MS]);
+  expect(app.unloaded('frequency', lastMs(WEEK_MS)).map(lengthMs)).toEqual([DAY_MS]);
   expect(app.providers.to('frequency').filter(({ url }) => fromOf(url).startsWith('12'))).toHaveLength(4);
+});
+
+test.each([
+  [500, ['10', '11', '12']],
+  [404, ['12']],
+])(
+  'days that answer %i go last when the load resumes or is opened again, so hide nothing older',
+  async (status, bad) => {
+    const app = await openStores();
+    app.providers.on(
+      'frequency',
+      reply => bad.includes(fromOf(reply.url).slice(0, 2)) && (reply.status = status),
+    );
+    expect((await app.visit('frequency', 2 * WEEK_MS - DAY_MS)).error).toContain(String(status));
+    app.open('frequency', 2 * WEEK_MS - DAY_MS);
+    await pass(MINUTE_MS);
+    expect(app.unloaded('frequency', lastMs(2 * WEEK_MS - DAY_MS)).map(lengthMs)).toEqual([
+      bad.length * DAY_MS,
+    ]);
+  },
+);
+
+test('a failed request is tried again after a pause', async () => {
+  const app = await openStores();
+  const askedAtMs = [];
+  app.providers.on('frequency', reply => askedAtMs.push(Date.now() - TEATIME_MS) && (reply.status = 500));
+  await app.visit('frequency', DAY_MS);
+  expect(askedAtMs).toEqual([0, 2000, 4000]);
+});
+
+test('a refresh that succeeded before the load failed does not resume it', async () => {
+  const { app, held, load } = await holdWeek();
+  app.providers.heal();
+  await app.refresh.one('frequency', 'schedule');
+  const before = app.providers.requests.length;
+  held[0].reply.status = 403;
+  await releaseAll(held);
+  expect([load.state().error, app.providers.requests.length]).toEqual([
+    expect.stringContaining('403'),
+    before,
+  ]);
+});
+
+test('Retry asks only for what is not final, and Refresh for the last 24 hours too', async () => {
+  const app = await openStores();
+  app.providers.grid.frequencyHz = () => 50;
+  app.open('frequency', WEEK_MS);
+  await pass(SECOND_MS);
+  const startsAsked = async ask => {
+    const before = app.providers.requests.length;
+    await ask('frequency');
+    await pass(SECOND_MS);
+    return app.providers.requests.slice(before).map(({ url }) => fromOf(url));
+  };
+  expect(await startsAsked(app.manual.retry)).toEqual(['14T16:00']);
+  expect(await startsAsked(app.manual.refresh)).toEqual(['14T16:00', '13T17:00']);
+});
+
+test('a reply that is waiting on storage when the cache is cleared does not refill it', async () => {
+  const { app, held, load } = await holdWeek();
+  await app.cache.read('frequency', lastMs(WEEK_MS));
+  const { getMany } = app.storage;
+  app.storage.getMany = keys => new Promise(done => setTimeout(done, SECOND_MS)).then(() => getMany(keys));
+  app.cache.read('frequency', lastMs(2 * WEEK_MS));
+  held[0].release();
+  await pass(100);
+  load.stop();
+  await app.clearCache();
+  await pass(5 * SECOND_MS);
+  expect([app.cache.chunksOf('frequency'), [...app.storage.values.keys()]]).toEqual([{}, ['settings']]);
 });
 
 test('timeouts end a load only once its requests are too small to be the cause', async () => {
@@ -94,7 +165,7 @@ test('two loads on one feed keep their own errors', async () => {
   const app = await openStores();
   await app.visit('demand', DAY_MS);
   app.providers.on('demand', { status: 404 });
-  const [day, week] = [DAY_MS, WEEK_MS].map(lengthMs => app.open('demand', lengthMs));
+  const [day, week] = [DAY_MS, WEEK_MS].map(periodMs => app.open('demand', periodMs));
   await pass();
   expect([day.state().error, week.state().error]).toEqual([null, expect.stringContaining('404')]);
 });
@@ -159,10 +230,10 @@ test.each([
 test('a forecast cached just before closing is later replaced by its actual', async () => {
   const first = await openStores();
   const halfHour = { fromMs: Date.parse('2026-10-14T17:00Z'), toMs: Date.parse('2026-10-14T17:00Z') };
-  expect(first.summary('carbon', 'estimated', halfHour).mean).toBe(1);
+  expect(first.summary('carbon', 'forecast', halfHour).mean).toBe(1);
   first.setForeground(false);
   jest.setSystemTime(Date.now() + 9 * HOUR_MS);
   const app = await first.restart();
   await app.visit('carbon', DAY_MS);
-  expect(app.summary('carbon', 'estimated', halfHour).mean).toBe(0);
+  expect(app.summary('carbon', 'forecast', halfHour).mean).toBe(0);
 });

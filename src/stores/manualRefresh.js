@@ -1,31 +1,39 @@
 import { isWithin, SECOND_MS } from '../utils/time';
-import { MANUAL, RETRY } from './refresh';
+import { gotReply } from './refresh';
 
 const LIMIT_MS = 30 * SECOND_MS;
+const EVERY_FEED = 'every feed';
 
 /** The refreshes that the user asks for, of one feed or, with no `feedId`, of all. Each that is refused says why. */
 export function createManualRefresh({ connection, refresh, schedule, toast, now }) {
-  let turn = null;
+  /** The last turn taken for each feed, and for all. A turn for one feed does not use up another's. */
+  const turns = {};
 
-  function run(feedId, cause) {
-    if (connection.store.getState().network === null) toast.show('This phone has no connection.');
-    return feedId ? refresh.run([feedId], cause) : schedule.refreshAll(cause);
+  /** Resolves to the outcomes. */
+  async function run(feedId, cause) {
+    const outcomes = feedId ? [await refresh.one(feedId, cause)] : await schedule.refreshAll(cause);
+    if (!connection.store.getState().connected) toast.show('This phone has no connection.');
+    return outcomes;
   }
 
   return {
-    retry: feedId => run(feedId, RETRY),
+    retry: feedId => run(feedId, 'retry'),
 
     async refresh(feedId) {
-      if (turn && isWithin(LIMIT_MS, turn.atMs, now())) {
-        const waitSeconds = Math.ceil((turn.atMs + LIMIT_MS - now()) / SECOND_MS);
-        toast.show(turn.ended ? `Just refreshed. Try again in ${waitSeconds} s.` : 'Still refreshing.');
+      const scope = feedId ?? EVERY_FEED;
+      const recent = [turns[scope], turns[EVERY_FEED]].find(
+        turn => turn && isWithin(LIMIT_MS, turn.atMs, now()),
+      );
+      if (recent) {
+        const waitSeconds = Math.ceil((recent.atMs + LIMIT_MS - now()) / SECOND_MS);
+        toast.show(recent.ended ? `Just refreshed. Try again in ${waitSeconds} s.` : 'Still refreshing.');
         return;
       }
-      const taken = { atMs: now(), ended: false };
-      turn = taken;
-      const outcomes = await run(feedId, MANUAL);
-      taken.ended = true;
-      if (turn === taken && !outcomes.some(outcome => outcome.replied)) turn = null;
+      const turn = { atMs: now(), ended: false };
+      turns[scope] = turn;
+      const outcomes = await run(feedId, 'manual');
+      turn.ended = true;
+      if (!outcomes.some(gotReply)) turn.atMs = null;
     },
   };
 }

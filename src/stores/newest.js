@@ -1,40 +1,35 @@
 import { throwIfAborted } from '../utils/cancel';
-import { MINUTE_MS } from '../utils/time';
+import { CLOCK_SLACK_MS } from '../utils/time';
 import { isForecastOverActual } from './cache/chunks';
-import { spansNeeded } from './cache/needs';
+import { notFinal, spansNeeded } from './cache/needs';
 import { joinRows } from './cache/partners';
-import { refreshReachMs } from './feeds';
+import { reachFromMs, recentFromMs } from './feeds';
 
 /** The headline after a reply: its newest row that lacks nothing, else its newest, unless a newer one is held. */
-function nextLatest(feed, latest, rows, nowMs) {
-  const row = rows.findLast(({ values }) => !feed.shortfall(values)) ?? rows[rows.length - 1];
-  if (!row) return latest;
-  // One from the future would otherwise pin the headline.
-  if (!latest || row.timeMs > latest.timeMs || latest.timeMs > Math.max(row.timeMs, nowMs + MINUTE_MS))
-    return row;
-  if (row.timeMs < latest.timeMs || isForecastOverActual(row.values, latest.values.estimated)) return latest;
-  return { timeMs: row.timeMs, values: { ...latest.values, ...row.values } };
+function nextLatest(feed, held, rows) {
+  const row = rows.findLast(({ values }) => !feed.shortfall(values)) ?? rows.at(-1);
+  if (!row || !held || row.timeMs > held.timeMs) return row ?? held;
+  if (row.timeMs < held.timeMs || isForecastOverActual(row.values, held.values.forecast)) return held;
+  return { timeMs: row.timeMs, values: { ...held.values, ...row.values } };
 }
 
 /** One feed's refresh: the only request that reaches now, and so the only one that moves the headline. */
 export function createFetchNewest({ cache, request }) {
+  /** The stretch that runs up to now is asked for every time, so that watching settles it. */
   async function firstNeededMs(feed, nowMs) {
-    const recentFromMs = nowMs - feed.recentMs;
-    const range = { fromMs: refreshReachMs(feed, nowMs), toMs: recentFromMs };
-    if (range.fromMs === recentFromMs) return recentFromMs;
-    await cache.read(feed.id, range);
-    const [span] = spansNeeded(feed, cache.chunksOf(feed.id), range, nowMs);
-    const { latest, lastSuccessMs } = cache.statusOf(feed.id);
-    // However recently they were asked for: what a late source has yet to publish, and what had yet to settle.
-    const lateMs = Math.max(range.fromMs, latest?.timeMs ?? Infinity);
-    const unsettledMs = lastSuccessMs >= range.fromMs ? lastSuccessMs - feed.settleMs : Infinity;
-    return Math.min(recentFromMs, span?.[0] ?? Infinity, lateMs, unsettledMs);
+    const recentMs = recentFromMs(feed, nowMs);
+    if (feed.reachMs === 0) return recentMs;
+    const reach = { fromMs: reachFromMs(feed, nowMs), toMs: nowMs };
+    await cache.read(feed.id, reach);
+    const slots = [feed, cache.chunksOf(feed.id), reach, nowMs];
+    const spans = [...notFinal(...slots).slice(-1), ...spansNeeded(...slots)];
+    return spans.reduce((firstMs, [startMs]) => Math.min(firstMs, startMs), recentMs);
   }
 
   /** What the partner already holds serves if its refresh has failed, or is waiting its turn. */
-  async function complete(feed, rows, range, partner) {
+  async function withPartnerValues(feed, { rows, range }, partner) {
     const join = () => joinRows(feed, rows, cache.chunksOf(feed.partnerId));
-    const holdsNewest = () => join().pop()?.timeMs === rows[rows.length - 1]?.timeMs;
+    const holdsNewest = () => join().at(-1)?.timeMs === rows.at(-1)?.timeMs;
     await cache.read(feed.partnerId, range);
     if (partner.isWaiting() && holdsNewest()) return join();
     const { error } = await partner.outcome;
@@ -42,28 +37,37 @@ export function createFetchNewest({ cache, request }) {
     return join();
   }
 
-  /** `whole` asks for all that a refresh can reach. `partner` is the partner's refresh, `{outcome, isWaiting}`. */
-  return async (feed, { nowMs, whole, partner, signal, onWait }) => {
-    const fetchRows = range => request(feed, range, { spot: feed.spot, signal, onWait });
-    const fromMs = whole ? refreshReachMs(feed, nowMs) : await firstNeededMs(feed, nowMs);
-    let range = { fromMs, toMs: nowMs + feed.aheadMs };
-    let rows = await fetchRows(range);
+  /** The headline that is held, unless the answer shows it to be impossible, or it is from before the clock moved back. */
+  function stillHeld(feed, { refusedMs }, nowMs) {
+    const { latest } = cache.statusOf(feed.id);
+    return latest && !refusedMs.includes(latest.timeMs) && latest.timeMs <= nowMs + CLOCK_SLACK_MS
+      ? latest
+      : null;
+  }
 
-    const widenedFromMs = Math.max(nowMs - feed.widenedMs, cache.statusOf(feed.id).latest?.timeMs ?? 0);
-    if (rows.length === 0 && widenedFromMs < fromMs) {
-      range = { ...range, fromMs: widenedFromMs };
-      rows = await fetchRows(range);
+  /** `fullReach` asks for all that a refresh can cover. `partner` is the partner's refresh, `{outcome, isWaiting}`. */
+  return async (feed, { nowMs, fullReach, partner, signal, onWait }) => {
+    async function askFrom(fromMs) {
+      const answer = await request(
+        feed,
+        { fromMs, toMs: nowMs + feed.aheadMs },
+        { spot: feed.spot, signal, onWait },
+      );
+      return { ...answer, shown: partner ? await withPartnerValues(feed, answer, partner) : answer.rows };
     }
 
-    const shown = partner ? await complete(feed, rows, range, partner) : rows;
+    let answer = await askFrom(fullReach ? reachFromMs(feed, nowMs) : await firstNeededMs(feed, nowMs));
+    const widenedMs = Math.max(nowMs - feed.widenedMs, stillHeld(feed, answer, nowMs)?.timeMs ?? 0);
+    if (answer.shown.length === 0 && widenedMs < answer.range.fromMs) answer = await askFrom(widenedMs);
+
     throwIfAborted(signal);
     const status = {
-      latest: nextLatest(feed, cache.statusOf(feed.id).latest, shown, nowMs),
+      latest: nextLatest(feed, stillHeld(feed, answer, nowMs), answer.shown),
       lastSuccessMs: nowMs,
       lastError: null,
       retryAtMs: null,
     };
     if (feed.spot) cache.setStatus(feed.id, status);
-    else await cache.put(feed.id, { rows, range, askedAtMs: nowMs, status }, signal);
+    else await cache.put(feed.id, answer, { status, signal });
   };
 }

@@ -18,7 +18,7 @@ export function useRangeEnd(feedId) {
   const [openedMs] = useState(clock.now);
   const rolledMs = useNow(ROLL_MS);
   const { lastSuccessMs, latest } = useCache(state => state.status[feedId]);
-  // A slow clock puts the newest reading a little ahead; anything further is from before the clock was set back.
+  // Anything further ahead is from before the clock moved back.
   return [openedMs, lastSuccessMs, latest?.timeMs]
     .filter(timeMs => timeMs < rolledMs + ROLL_MS + CLOCK_SLACK_MS)
     .reduce((last, timeMs) => Math.max(last, timeMs), rolledMs);

@@ -9,13 +9,14 @@ import { createFetchNewest } from './newest';
 import { toFailure } from './request';
 
 /**
- * Who wants a refresh. The user's own (`byUser`) asks for everything it can, and `redo` has open ranges asked for again.
- * The others obey a 429, and an automatic one also skips a feed that is resting.
+ * A refresh's cause is 'schedule', 'load' (a screen lacks recent readings), 'retry' or 'manual'. The user's own asks for
+ * all it can, whatever a 429 or the device has said. The schedule's skips a feed that is resting.
+ *
+ * Its outcome is `{result, error?}`, where the result is 'fetched', 'failed', 'resting', 'limited' or 'cancelled'.
  */
-export const AUTOMATIC = { rests: true };
-export const NEEDED = {};
-export const RETRY = { byUser: true };
-export const MANUAL = { byUser: true, redo: true };
+export const isByUser = cause => cause === 'retry' || cause === 'manual';
+
+export const gotReply = ({ result, error }) => result === 'fetched' || (result === 'failed' && error.replied);
 
 /** Whether a 429 still asks for quiet. */
 export const isLimited = ({ retryAtMs }, nowMs) => retryAtMs > nowMs && retryAtMs <= nowMs + MAX_RETRY_MS;
@@ -28,6 +29,8 @@ function isResting(feed, { latest, lastSuccessMs, lastError }, nowMs) {
   );
 }
 
+const isProviderFailure = ({ result, error }) => result === 'failed' && error.kind !== 'bug';
+
 const IDLE = { loading: false, waiting: null };
 
 /** Runs refreshes, one for each feed at a time, and works out whether the app is offline. */
@@ -37,7 +40,7 @@ export function createRefresh({ cache, connection, request, now }) {
     opening: true,
     /**
      * For each feed: `waiting` says why a request is held back, `fault` is the message of a bug, and
-     * `ended` is its last refresh, `{atMs, cause, succeeded}`.
+     * `ended` is its last refresh: the outcome, with its `cause` and when it `startedMs`.
      */
     feeds: byFeed(() => ({ ...IDLE, fault: null, ended: null })),
   }));
@@ -47,86 +50,87 @@ export function createRefresh({ cache, connection, request, now }) {
   const mark = (feedId, fields) =>
     store.setState(({ feeds }) => ({ feeds: { ...feeds, [feedId]: { ...feeds[feedId], ...fields } } }));
 
-  async function fetchOne(feed, { nowMs, cause, signal }) {
-    const { partnerId } = feed;
-    const markLive = fields => signal.aborted || mark(feed.id, fields);
+  const recordFailure = (feedId, { message, retryAtMs }) =>
+    cache.setStatus(feedId, { lastError: message, retryAtMs });
+
+  async function fetchFeed(feed, { cause, nowMs, signal }) {
+    const { id, partnerId } = feed;
+    const markLive = fields => signal.aborted || mark(id, fields);
     markLive({ loading: true });
     const partner = partnerId && {
-      outcome: run([partnerId], cause).then(([outcome]) => outcome ?? {}),
+      outcome: one(partnerId, cause),
       isWaiting: () => store.getState().feeds[partnerId].waiting !== null,
     };
     try {
       const onWait = waiting => markLive({ waiting });
-      await fetchNewest(feed, { nowMs, whole: cause.byUser, partner, signal, onWait });
+      await fetchNewest(feed, { nowMs, fullReach: isByUser(cause), partner, signal, onWait });
       store.setState({ opening: false });
       markLive({ ...IDLE, fault: null });
-      return { asked: true, replied: true };
+      return { result: 'fetched' };
     } catch (thrown) {
-      if (signal.aborted) return {};
+      if (signal.aborted) return { result: 'cancelled' };
       const error = toFailure(thrown);
-      mark(feed.id, { ...IDLE, fault: error.kind === 'bug' ? error.message : null });
-      return { asked: true, replied: error.replied, error };
+      mark(id, { ...IDLE, fault: error.kind === 'bug' ? error.message : null });
+      return { result: 'failed', error };
     }
   }
 
-  /** Resolves to an outcome, `{asked?, replied?, error?}`. */
-  async function attempt(feed, { nowMs, cause, signal }) {
+  function fetchUnlessHeldBack(feed, run) {
     const status = cache.statusOf(feed.id);
-    if (!cause.byUser && isLimited(status, nowMs))
-      return { error: new FeedError('http', status.lastError, { status: 429, retryAtMs: status.retryAtMs }) };
-    if (cause.rests && isResting(feed, status, nowMs)) return {};
-    return share(feed.id, signal, () => fetchOne(feed, { nowMs, cause, signal }));
+    if (!isByUser(run.cause) && isLimited(status, run.nowMs))
+      return {
+        result: 'limited',
+        error: new FeedError('http', status.lastError, { status: 429, retryAtMs: status.retryAtMs }),
+      };
+    if (run.cause === 'schedule' && isResting(feed, status, run.nowMs)) return { result: 'resting' };
+    return share(feed.id, run.signal, () => fetchFeed(feed, run));
   }
 
-  /** Refreshes the feeds and resolves to their outcomes, or to none if it was not allowed or was cut off. */
-  async function run(feedIds, cause) {
+  async function attempt(feedId, cause) {
     const { signal } = connection.store.getState();
-    if (!signal) return [];
+    if (!signal || !(isByUser(cause) || connection.mayAsk())) return { result: 'cancelled' };
     const nowMs = now();
-    const isFull = feedIds === FEED_IDS;
-    // A failure with no reply waits here for another feed's reply. With none, the app is offline instead.
-    const failures = [];
-    let reached = !isFull && !connection.store.getState().offline;
+    const outcome = await fetchUnlessHeldBack(FEEDS[feedId], { cause, nowMs, signal });
+    if (signal.aborted) return { result: 'cancelled' };
+    mark(feedId, { ended: { ...outcome, cause, startedMs: nowMs } });
+    return outcome;
+  }
 
-    async function refreshOne(feedId) {
-      const outcome = await attempt(FEEDS[feedId], { nowMs, cause, signal });
-      if (signal.aborted) return outcome;
-      const { asked, replied, error } = outcome;
-      if (asked && error && error.kind !== 'bug')
-        failures.push([feedId, { lastError: error.message, retryAtMs: error.retryAtMs }]);
-      reached ||= replied;
-      if (reached) for (const failure of failures.splice(0)) cache.setStatus(...failure);
-      mark(feedId, { ended: { atMs: nowMs, cause, succeeded: !error } });
-      return outcome;
-    }
+  /** Refreshes one feed. Its failure is no news while the app is offline. */
+  async function one(feedId, cause) {
+    const outcome = await attempt(feedId, cause);
+    if (isProviderFailure(outcome) && !connection.store.getState().offline)
+      recordFailure(feedId, outcome.error);
+    return outcome;
+  }
 
-    const outcomes = await Promise.all(feedIds.map(refreshOne));
-    if (signal.aborted) return [];
-    if (isFull && failures.length > 0) connection.setOffline(true);
-    if (isFull) store.setState({ opening: false });
+  /** Refreshes every feed. A failure with no reply waits for another feed's reply; with none, the app is offline instead. */
+  async function all(cause) {
+    const unrecorded = [];
+    let replied = false;
+    const outcomes = await Promise.all(
+      FEED_IDS.map(async feedId => {
+        const outcome = await attempt(feedId, cause);
+        if (isProviderFailure(outcome)) unrecorded.push([feedId, outcome.error]);
+        replied ||= gotReply(outcome);
+        if (replied) for (const failure of unrecorded.splice(0)) recordFailure(...failure);
+        return outcome;
+      }),
+    );
+    if (outcomes.some(({ result }) => result === 'cancelled')) return outcomes;
+    if (unrecorded.length > 0) connection.noteSilence();
+    store.setState({ opening: false });
     return outcomes;
   }
 
-  const isLoading = () => FEED_IDS.some(id => store.getState().feeds[id].loading);
-
   return {
     store,
-    run,
-    isLoading,
+    one,
+    all,
+    isLoading: () => FEED_IDS.some(id => store.getState().feeds[id].loading),
 
     /** For when the connection's signal has been aborted. */
     forgetInFlight: () =>
       store.setState(({ feeds }) => ({ feeds: byFeed(id => ({ ...feeds[id], ...IDLE })) })),
-
-    /** Resolves once no refresh is in flight. */
-    async settled() {
-      while (isLoading()) {
-        let unsubscribe;
-        await new Promise(resolve => {
-          unsubscribe = store.subscribe(resolve);
-        });
-        unsubscribe();
-      }
-    },
   };
 }

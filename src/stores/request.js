@@ -13,18 +13,27 @@ export function toFailure(error) {
   return new FeedError('bug', APP_FAULT);
 }
 
-/** Returns `(feed, range, {signal, spot?, onWait?}) => rows`. Any reply shows that the app is not offline. */
+/** Returns `(feed, range, {signal, spot?, onWait?}) => answer` (see cache/answers.js). */
 export const createRequest =
-  ({ gridFeed, connection }) =>
+  ({ gridFeed, clock, connection }) =>
   async (feed, range, options) => {
+    const answer = { range, refusedMs: [], askedAtMs: clock.now(), knownAtMs: clock.now() };
+
+    function onReply({ provider, sent, refusedMs }) {
+      answer.refusedMs.push(...refusedMs);
+      if (!sent) return;
+      answer.knownAtMs = Math.min(answer.knownAtMs, sent.fromMs);
+      clock.hear(provider, sent);
+    }
+
     try {
-      const records = await feed.fetch(gridFeed, range, options);
+      const records = await feed.fetch(gridFeed, range, { ...options, onReply });
       throwIfAborted(options.signal);
-      connection.setOffline(false);
+      connection.noteReply();
       if (records.length > MANY_RECORDS) await sleep(0, options.signal);
-      return feed.toRows(records);
+      return { ...answer, rows: feed.toRows(records) };
     } catch (error) {
-      if (error.replied && !options.signal.aborted) connection.setOffline(false);
+      if (error.replied && !options.signal.aborted) connection.noteReply();
       throw error;
     }
   };

@@ -1,8 +1,7 @@
 import { isStale } from '../utils/freshness';
 import { isWithin, MINUTE_MS } from '../utils/time';
 import { isTopUpDue, TOP_UP_SPREAD_MS } from '../utils/topUp';
-import { FEED_IDS, FEEDS } from './feeds';
-import { AUTOMATIC } from './refresh';
+import { FEEDS } from './feeds';
 
 /** On this setting, frequency is also fetched in step with its publication. */
 export const TOP_UP_SETTING_MINUTES = 5;
@@ -21,11 +20,10 @@ export function createSchedule({ cache, clock, connection, refresh, settings }) 
 
   /** Every full refresh goes through here, so that the interval runs from the last one. */
   async function refreshAll(cause) {
-    if (!connection.store.getState().signal) return [];
     owed = cleared = false;
     lastFullMs = clock.now();
     fullsInFlight++;
-    const outcomes = await refresh.run(FEED_IDS, cause);
+    const outcomes = await refresh.all(cause);
     fullsInFlight--;
     return outcomes;
   }
@@ -34,20 +32,20 @@ export function createSchedule({ cache, clock, connection, refresh, settings }) 
     const { loading, ended } = refresh.store.getState().feeds.frequency;
     const newestMs = cache.statusOf('frequency').latest?.timeMs ?? null;
     const stale = isStale(FEEDS.frequency, newestMs, nowMs);
-    return !loading && isTopUpDue({ newestMs, stale, askedMs: ended?.atMs ?? null, spreadMs }, nowMs);
+    return !loading && isTopUpDue({ newestMs, stale, askedMs: ended?.startedMs ?? null, spreadMs }, nowMs);
   }
 
   function check() {
-    if (!connection.store.getState().signal) return;
+    if (!connection.mayAsk()) return;
     const { refreshMinutes } = settings.store.getState();
     const nowMs = clock.now();
     if (
       (owed && !cleared) ||
       (refreshMinutes > 0 && !isWithin(refreshMinutes * MINUTE_MS, lastFullMs, nowMs))
     ) {
-      refreshAll(AUTOMATIC);
+      refreshAll('schedule');
     } else if (refreshMinutes === TOP_UP_SETTING_MINUTES && !cleared && needsTopUp(nowMs)) {
-      refresh.run(['frequency'], AUTOMATIC);
+      refresh.one('frequency', 'schedule');
     }
   }
 
@@ -62,7 +60,14 @@ export function createSchedule({ cache, clock, connection, refresh, settings }) 
     }
     check();
   });
-  clock.store.subscribe(check);
+  clock.store.subscribe((state, before) => {
+    if (state.correctionMs !== before.correctionMs) {
+      // Whatever is in flight was asked for by the wrong time.
+      owed = true;
+      connection.cancelRequests();
+    }
+    check();
+  });
   settings.store.subscribe(check);
 
   return {
@@ -82,7 +87,7 @@ export function createSchedule({ cache, clock, connection, refresh, settings }) 
     /** For a screen that is about one feed, whatever the auto-refresh setting. */
     catchUp(feedId) {
       if (!isWithin(RECENT_MS, cache.statusOf(feedId).lastSuccessMs, clock.now()))
-        refresh.run([feedId], AUTOMATIC);
+        refresh.one(feedId, 'schedule');
     },
   };
 }

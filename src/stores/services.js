@@ -1,7 +1,7 @@
 import { createCache } from './cache/cache';
 import { createClock } from './clock';
 import { createConnection } from './connection';
-import { createLoad } from './load';
+import { createLoads } from './load';
 import { createManualRefresh } from './manualRefresh';
 import { createRefresh } from './refresh';
 import { createRequest } from './request';
@@ -11,14 +11,15 @@ import { createSnapshots } from './snapshots';
 import { createToast, storageFailure } from './toast';
 
 /** Every store, wired together and loaded. Nothing here needs React or a device. */
-export async function openServices({ storage, createFeed, newId, now = () => Date.now() }) {
-  const cache = createCache({ storage, now });
-  const clock = createClock(now);
+export async function openServices({ storage, createFeed, newId, phoneNow = () => Date.now() }) {
+  const cache = createCache(storage);
+  const clock = createClock(phoneNow);
+  const { now } = clock;
   const toast = createToast();
   const connection = createConnection();
-  const request = createRequest({ gridFeed: createFeed({ now }), connection });
+  const request = createRequest({ gridFeed: createFeed({ now }), clock, connection });
   const refresh = createRefresh({ cache, connection, request, now });
-  const snapshots = createSnapshots({ storage, cache, refresh, now, newId });
+  const snapshots = createSnapshots({ storage, cache, clock, refresh, newId });
   const settings = createSettings({
     storage,
     newId,
@@ -42,8 +43,7 @@ export async function openServices({ storage, createFeed, newId, now = () => Dat
     snapshots,
     toast,
     manual: createManualRefresh({ connection, refresh, schedule, toast, now }),
-    createLoad: (feedId, rangeAt) =>
-      createLoad({ cache, connection, refresh, request, now }, feedId, rangeAt),
+    createLoad: createLoads({ cache, connection, refresh, request, now }),
 
     clearCache() {
       schedule.noteCleared();

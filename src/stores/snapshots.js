@@ -4,6 +4,7 @@ import { isRecord } from '../utils/json';
 import { cleanLabel, isBlank } from '../utils/label';
 import { SOURCES, totalMW } from '../utils/mix';
 import { isWithin, SECOND_MS } from '../utils/time';
+import { waitUntil } from '../utils/waitUntil';
 import { toConditions } from './conditions';
 import { FEED_IDS, FEEDS } from './feeds';
 import { createSavedValue } from './savedValue';
@@ -38,7 +39,8 @@ function salvage({ items: listed = [] }) {
 }
 
 /** Newest first. The list changes only once storage has, and each action rejects if storage fails. */
-export function createSnapshots({ storage, cache, refresh, now, newId }) {
+export function createSnapshots({ storage, cache, clock, refresh, newId }) {
+  const { now } = clock;
   const store = createStore(() => ({
     items: [],
     problem: null,
@@ -56,7 +58,7 @@ export function createSnapshots({ storage, cache, refresh, now, newId }) {
   let lastSave = null;
 
   async function saveCurrent() {
-    await refresh.settled();
+    await waitUntil(() => !refresh.isLoading(), [refresh.store]);
     const conditions = toConditions(feedId => cache.statusOf(feedId).latest);
     if (FIELDS.every(field => conditions[field] === null)) return { refused: 'empty' };
     const snapshot = { id: newId(), label: null, createdAt: isoInstant(now()), ...conditions };

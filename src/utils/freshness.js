@@ -2,7 +2,7 @@ import { CLOCK_SLACK_MS, SECOND_MS } from './time';
 
 export const ageSeconds = (timeMs, nowMs) => Math.max(0, Math.floor((nowMs - timeMs) / SECOND_MS));
 
-/** No request reaches this far ahead, so the value's age is unknown. */
+/** The clock has been set back since the value came, so its age is unknown until a reply corrects that. */
 const isBeyondClock = (timeMs, nowMs) => timeMs - nowMs > CLOCK_SLACK_MS;
 
 export const isStale = ({ freshMs }, timeMs, nowMs) =>

@@ -9,7 +9,7 @@ import { DAY_MS, HALF_HOUR_MS, HOUR_MS, MINUTE_MS } from './time';
 export const SPOT_STEP_MS = 5 * MINUTE_MS;
 /** How many neighbours the fuel rules compare with, so how far past its range a request must reach. */
 export const FUEL_NEIGHBOURS = 3;
-export const CARBON_LOOK_BACK_MS = HOUR_MS;
+export const CARBON_LOOK_BACK_MS = 2 * HOUR_MS;
 
 const median = values => [...values].sort((a, b) => a - b)[values.length >> 1];
 const sum = numbers => numbers.reduce((total, number) => total + number, 0);
@@ -24,15 +24,17 @@ const around = (all, i, fromMs, toMs) =>
 const supplyMW = ({ mix, flows }) => totalMW(mix) + sum(Object.values(flows).filter(flowMW => flowMW > 0));
 const hasMix = moment => moment.mix !== null;
 const isNearlyZero = moment => supplyMW(moment) < 10_000 || moment.mix.wind === 0;
-const isSound = moment => hasMix(moment) && !isNearlyZero(moment);
+const lacksGasAndNuclear = ({ mix }) => mix.gas === 0 && mix.nuclear === 0;
+const isSound = moment => hasMix(moment) && !isNearlyZero(moment) && !lacksGasAndNuclear(moment);
 
 /**
  * Each rule is `(item, index, all) => impossible`, on one reply's items in time order.
  * A fuel moment is `{timeMs, mix, flows}`: metered MW by source (null if a main fuel is absent), and MW by link code.
- * A carbon period is `{timeMs, actual, forecast}`, either null if absent. A gas day is `{timeMs, value}`.
+ * A carbon period is `{timeMs, actual, forecast}`, either null if absent. A gas day or a demand is `{timeMs, value}`.
+ * The gas and carbon rules take the last believed day or actual in place of `index` and `all`.
  */
 export const IMPOSSIBLE = {
-  fuelsNearlyZero: moment => !isSound(moment),
+  fuelsMissing: moment => !isSound(moment),
 
   fuelsScrambled(moment, i, all) {
     const before = around(all, i, -FUEL_NEIGHBOURS * SPOT_STEP_MS, 0).filter(isSound);
@@ -62,42 +64,59 @@ export const IMPOSSIBLE = {
   gasJump: (day, believed) =>
     Math.abs(day.value - believed.value) > (1500 * Math.abs(day.timeMs - believed.timeMs)) / DAY_MS,
 
-  falseCarbonActual({ actual, forecast }, i, all) {
-    const [before] = around(all, i, -HALF_HOUR_MS, 0);
-    return [forecast, before?.actual].every(other => actual < 0.6 * other && actual <= other - 50);
-  },
+  falseCarbonActual: ({ actual, forecast }, believed) =>
+    [forecast, believed.actual].every(other => actual < 0.6 * other && actual <= other - 50),
 
-  wildCarbonForecast({ forecast }, i, all) {
-    const last = around(all, i, -CARBON_LOOK_BACK_MS, 0)
-      .filter(period => period.actual !== null)
-      .pop();
-    return last !== undefined && Math.abs(forecast - last.actual) > 100;
-  },
+  wildCarbonForecast: ({ forecast }, believed) => Math.abs(forecast - believed.actual) > 100,
+
+  demandOutOfBounds: ({ value }) => value < 5000 || value > 70_000,
+
+  /** Settlement periods 21 to 28 run from 10:00 to 14:00. */
+  noSolarAtMidday: ({ period, solarMW }) => solarMW === 0 && period >= 21 && period <= 28,
 };
+
+// Each function below returns the very items that it believes whole, so that a caller can tell which it did not.
 
 const without = (items, rules) => items.filter((item, i) => !rules.some(rule => rule(item, i, items)));
 
 /** The moments whose mix can be believed. `spot` is true for 5-minute readings, and false for half hours. */
 export const believedMixes = (moments, spot) =>
   without(moments, [
-    IMPOSSIBLE.fuelsNearlyZero,
+    IMPOSSIBLE.fuelsMissing,
     spot ? IMPOSSIBLE.fuelsScrambled : IMPOSSIBLE.dropoutAveragedIn,
   ]);
+
+function withBelievedLinks(moment) {
+  const links = Object.entries(moment.flows);
+  const believed = without(links, [IMPOSSIBLE.linkAboveRating]);
+  return believed.length === links.length ? moment : { ...moment, flows: Object.fromEntries(believed) };
+}
 
 /** The moments with only the flows that can be believed. */
 export const believedFlows = (moments, spot) =>
   without(moments, [IMPOSSIBLE.everyLinkZero, ...(spot ? [] : [IMPOSSIBLE.dropoutAveragedIn])]).map(
-    moment => ({
-      ...moment,
-      flows: Object.fromEntries(without(Object.entries(moment.flows), [IMPOSSIBLE.linkAboveRating])),
-    }),
+    withBelievedLinks,
   );
 
-const blank = (periods, field, rule) =>
-  periods.map((period, i) => (rule(period, i, periods) ? { ...period, [field]: null } : period));
+export const believedDemand = points => without(points, [IMPOSSIBLE.demandOutOfBounds]);
 
-export const believedCarbon = periods =>
-  blank(blank(periods, 'actual', IMPOSSIBLE.falseCarbonActual), 'forecast', IMPOSSIBLE.wildCarbonForecast);
+export const believedEstimates = points => without(points, [IMPOSSIBLE.noSolarAtMidday]);
+
+/** Each period is judged by the last believed actual, so that one false actual cannot vouch for the next. */
+export function believedCarbon(periods) {
+  let believed = null;
+  return periods.map(period => {
+    const isJudged = believed !== null && period.timeMs - believed.timeMs <= CARBON_LOOK_BACK_MS;
+    if (period.actual !== null && !(isJudged && IMPOSSIBLE.falseCarbonActual(period, believed))) {
+      believed = period;
+      return period;
+    }
+    const isWild = isJudged && IMPOSSIBLE.wildCarbonForecast(period, believed);
+    return period.actual === null && !isWild
+      ? period
+      : { ...period, actual: null, forecast: isWild ? null : period.forecast };
+  });
+}
 
 /** Starts from the middle value of the first fortnight, since the first day may itself be false. */
 export function believedGas(days) {

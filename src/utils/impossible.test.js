@@ -1,5 +1,13 @@
 import fc from 'fast-check';
-import { believedCarbon, believedFlows, believedGas, believedMixes, SPOT_STEP_MS } from './impossible';
+import {
+  believedCarbon,
+  believedDemand,
+  believedEstimates,
+  believedFlows,
+  believedGas,
+  believedMixes,
+  SPOT_STEP_MS,
+} from './impossible';
 import { DAY_MS, HALF_HOUR_MS } from './time';
 
 const MIX = { wind: 8000, solar: 0, gas: 11000, nuclear: 4500, biomass: 2500, hydro: 500, other: 500 };
@@ -24,6 +32,8 @@ const STEP = { wind: 2000, gas: 17000 };
 
 test.each([
   ['fuels nearly zero', [{}, { ...scaled(0), gas: 396 }, {}], [1]],
+  ['gas and nuclear both zero on a windy day', [{ wind: 15000, gas: 0, nuclear: 0 }], [0]],
+  ['nothing when only one of them is', [{ wind: 15000, gas: 0 }], []],
   ['no metered wind', [{ wind: 40 }, { wind: 0 }, { wind: 35 }], [1]],
   ['scrambled fuels, but not the readings after them', [{}, {}, {}, SCRAMBLED, {}, {}], [3]],
   ['nothing in a real 1,800 MW trip', [{}, {}, {}, TRIP, TRIP], []],
@@ -62,6 +72,22 @@ test('a link over 115% of its rating has no reading; an unknown link has no rati
   });
 });
 
+test('demand outside 5,000 to 70,000 MW is refused', () => {
+  const points = [12, 4999, 5000, 12621, 50469, 70000, 70001].map(value => ({ value }));
+  expect(believedDemand(points).map(({ value }) => value)).toEqual([5000, 12621, 50469, 70000]);
+});
+
+test('solar of zero is refused from 10:00 to 14:00 only', () => {
+  const points = [
+    [20, 0],
+    [21, 0],
+    [24, 107],
+    [28, 0],
+    [29, 0],
+  ].map(([period, solarMW]) => ({ period, solarMW }));
+  expect(believedEstimates(points).map(({ period }) => period)).toEqual([20, 24, 29]);
+});
+
 describe('gas', () => {
   const believed = stocks =>
     believedGas(stocks.map((value, i) => ({ timeMs: i * DAY_MS, value }))).map(day => day.value);
@@ -91,14 +117,20 @@ describe('gas', () => {
 test.each([
   ['a false actual', [239, 60, 236], [240, 238, 235], [239, 238, 236]],
   ['nothing in a fall that was forecast', [239, 120, 110], [240, 130, 115], [239, 120, 110]],
-  ['only the first half hour of a fall that was not', [239, 120, 118], [240, 238, 235], [239, 238, 118]],
+  ['two false actuals in a row', [239, 60, 58, 236], [240, 238, 235, 233], [239, 238, 235, 236]],
+  [
+    'only the first two hours of a fall that was not',
+    [239, 120, 119, 118, 117, 116, 115],
+    new Array(7).fill(240),
+    [239, 240, 240, 240, 240, 116, 115],
+  ],
   ['nothing in a small fall from a low level', [60, 30], [60, 60], [60, 30]],
   ['a wild forecast', [169, null, null], [170, 171, 5], [169, 171, null]],
   [
-    'no forecast once the actuals are over an hour old',
-    [169, null, null, null],
-    [170, 171, 172, 5],
-    [169, 171, 172, 5],
+    'no forecast once the actuals are over two hours old',
+    [169, null, null, null, null, null],
+    [170, 171, 172, 173, 5, 6],
+    [169, 171, 172, 173, null, 6],
   ],
 ])('carbon loses %s', (_, actuals, forecasts, shown) => {
   const periods = actuals.map((actual, i) => ({ timeMs: i * HALF_HOUR_MS, actual, forecast: forecasts[i] }));

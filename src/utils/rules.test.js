@@ -10,7 +10,7 @@ import { describeFlow } from './links';
 import { bySource, describeLead, lowCarbonPct, renewablesBeatGas, sharesPct, SOURCES, totalMW } from './mix';
 import { isSpanList, mergeSpans, spansHold, subtractSpans } from './spans';
 import { createStoredFormat } from './storedFormat';
-import { DAY_MS, MINUTE_MS } from './time';
+import { MINUTE_MS } from './time';
 
 test.each([
   [48.8, 'abnormal'],
@@ -28,7 +28,7 @@ test.each([
 });
 
 test('a reading is fresh at 300 s and stale at 301 s; one a little ahead of the clock is fresh', () => {
-  const agesMs = [300_000, 300_999, 301_000, -10 * MINUTE_MS, -DAY_MS];
+  const agesMs = [300_000, 300_999, 301_000, -MINUTE_MS, -2 * MINUTE_MS];
   expect(agesMs.map(ageMs => isStale({ freshMs: 5 * MINUTE_MS }, 0, ageMs))).toEqual([
     false,
     false,

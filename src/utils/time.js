@@ -4,8 +4,8 @@ export const HALF_HOUR_MS = 30 * MINUTE_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** How far the phone's clock may be out before it is called wrong. */
-export const CLOCK_SLACK_MS = 15 * MINUTE_MS;
+/** A reading dated further ahead of the clock than this is false. */
+export const CLOCK_SLACK_MS = MINUTE_MS;
 
 export const floorTo = (value, step) => Math.floor(value / step) * step;
 export const ceilTo = (value, step) => Math.ceil(value / step) * step;

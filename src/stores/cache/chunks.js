@@ -1,9 +1,10 @@
+import { mergeSpans } from '../../utils/spans';
 import { floorTo, stepsIn } from '../../utils/time';
 
 /**
- * A chunk is `{startMs, columns, fetched, asks}`: one array of slots for each column, the spans that the source has
- * ever answered for, and the recent answers as `[fromMs, toMs, askedAtMs]`. A feed's chunks map `startMs` to a chunk.
- * Neither is ever changed in place.
+ * A chunk is `{startMs, columns, fetched, final, asks}`: one array of slots for each column, the spans that the source
+ * has ever answered for, those that are final, and the recent answers as `[startMs, endMs, askedAtMs]`.
+ * A feed's chunks map `startMs` to a chunk. Neither is ever changed in place.
  */
 
 const blankColumn = feed => new Array(feed.chunkMs / feed.stepMs).fill(null);
@@ -12,6 +13,7 @@ const blankColumn = feed => new Array(feed.chunkMs / feed.stepMs).fill(null);
 export const blankChunk = (feed, startMs, columns = {}) => ({
   startMs,
   fetched: [],
+  final: [],
   asks: [],
   columns: {
     ...columns,
@@ -27,7 +29,7 @@ export const chunksIn = (feed, chunks, range) =>
     .map(startMs => chunks[startMs])
     .filter(Boolean);
 
-export const isForecastOverActual = (values, oldEstimated) => values.estimated === 1 && oldEstimated === 0;
+export const isForecastOverActual = (values, heldForecast) => values.forecast === 1 && heldForecast === 0;
 
 /** The chunk with those of the rows that fall in it. Whatever does not change keeps its identity. */
 export function withRows(feed, chunk, rows) {
@@ -37,7 +39,7 @@ export function withRows(feed, chunk, rows) {
   for (const { timeMs, values } of rows) {
     if (timeMs < chunk.startMs || timeMs >= endMs) continue;
     const slot = Math.floor((timeMs - chunk.startMs) / feed.stepMs);
-    if (isForecastOverActual(values, columns.estimated?.[slot])) continue;
+    if (isForecastOverActual(values, columns.forecast?.[slot])) continue;
     for (const name in values) {
       if (columns[name]?.[slot] === values[name]) continue;
       if (columns[name] === chunk.columns[name]) columns[name] = columns[name]?.slice() ?? blankColumn(feed);
@@ -47,6 +49,41 @@ export function withRows(feed, chunk, rows) {
   }
   return changed ? { ...chunk, columns } : chunk;
 }
+
+/** The chunk with those slots emptied. */
+export function withoutSlots(feed, chunk, timesMs) {
+  const values = Object.fromEntries(Object.keys(chunk.columns).map(name => [name, null]));
+  return withRows(
+    feed,
+    chunk,
+    timesMs.map(timeMs => ({ timeMs, values })),
+  );
+}
+
+const emptyByColumn = new WeakMap();
+
+function emptyIn({ stepMs }, startMs, values) {
+  if (!emptyByColumn.has(values)) {
+    const spans = [];
+    for (let slot = values.indexOf(null); slot >= 0; slot = values.indexOf(null, slot)) {
+      const first = slot;
+      while (values[slot] === null) slot++;
+      spans.push([startMs + first * stepMs, startMs + slot * stepMs]);
+    }
+    emptyByColumn.set(values, spans);
+  }
+  return emptyByColumn.get(values);
+}
+
+/** The spans of the range's chunks that lack a value. */
+export const emptySpans = (feed, chunks, range) =>
+  mergeSpans(
+    chunkStartsIn(feed, range).flatMap(startMs =>
+      chunks[startMs]
+        ? Object.keys(feed.columns).flatMap(name => emptyIn(feed, startMs, chunks[startMs].columns[name]))
+        : [[startMs, startMs + feed.chunkMs]],
+    ),
+  );
 
 export const isRow = (feed, values) =>
   feed.otherColumns
@@ -91,3 +128,6 @@ export const rowsIn = (feed, chunks, range) =>
     const values = valuesAtTime(feed, chunks, timeMs);
     return values ? { timeMs, values } : [];
   });
+
+export const rowsOfChunk = (feed, chunk) =>
+  rowsIn(feed, { [chunk.startMs]: chunk }, { fromMs: chunk.startMs, toMs: chunk.startMs + feed.chunkMs - 1 });

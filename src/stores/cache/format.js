@@ -4,13 +4,10 @@ import { isSpanList } from '../../utils/spans';
 import { summarise } from '../../utils/statistics';
 import { createStoredFormat } from '../../utils/storedFormat';
 import { blankChunk, isRow } from './chunks';
+import { inferFinal, MIGRATIONS } from './migrations';
 
 // The cache's keys and values (docs/storage.md). A value that fails any check decodes as null and is fetched again.
 
-const MIGRATIONS = [
-  // To 2: a chunk lists its recent answers, and a status when it may be asked again.
-  value => ({ ...value, ...('columns' in value ? { asks: [] } : { retryAtMs: null }) }),
-];
 const FORMAT = createStoredFormat(MIGRATIONS);
 const MAX_TIME_MS = Date.UTC(9999, 0, 1);
 
@@ -59,14 +56,17 @@ const areColumns = (feed, columns, isValid) =>
 const isAsk = ask => Array.isArray(ask) && ask.length === 3 && ask.every(isTime);
 
 export function decodeChunk(feed, startMs, text) {
-  const { startMs: storedMs, fetched, asks, columns } = FORMAT.decode(text).value ?? {};
+  const { startMs: storedMs, fetched, final, asks, columns } = FORMAT.decode(text).value ?? {};
   const valid =
     storedMs === startMs &&
     isSpanList(fetched) &&
+    isSpanList(final === null ? [] : final) &&
     Array.isArray(asks) &&
     asks.every(isAsk) &&
     areColumns(feed, columns, (values, limits) => isColumn(feed, values, limits));
-  return valid ? { ...blankChunk(feed, startMs, columns), fetched, asks } : null;
+  if (!valid) return null;
+  const chunk = { ...blankChunk(feed, startMs, columns), fetched, asks };
+  return { ...chunk, final: final ?? inferFinal(feed, chunk) };
 }
 
 export function decodeStatus(feed, text) {

@@ -1,6 +1,6 @@
 import { subtractSpans } from '../../utils/spans';
 import { FEEDS } from '../feeds';
-import { blankChunk, chunksIn, rowsIn, valuesAtTime, withRows } from './chunks';
+import { blankChunk, chunksIn, rowsOfChunk, valuesAtTime, withRows } from './chunks';
 
 /** The rows completed from the partner's chunks. One that cannot be is left out. */
 export const joinRows = (feed, rows, partnerChunks) =>
@@ -15,9 +15,8 @@ function joinChunk(feed, chunk, partnerChunks) {
   const { startMs, fetched } = chunk;
   const partner = partnerChunks[startMs];
   if (!joins.has(chunk) || joins.get(chunk).partner !== partner) {
-    const rows = rowsIn(feed, { [startMs]: chunk }, { fromMs: startMs, toMs: startMs + feed.chunkMs - 1 });
     const joined = {
-      ...withRows(feed, blankChunk(feed, startMs), joinRows(feed, rows, partnerChunks)),
+      ...withRows(feed, blankChunk(feed, startMs), joinRows(feed, rowsOfChunk(feed, chunk), partnerChunks)),
       fetched: subtractSpans(fetched, subtractSpans(fetched, partner?.fetched ?? [])),
     };
     joins.set(chunk, { partner, joined });
