@@ -78,3 +78,19 @@ test.each(['frequency', 'demand', 'carbon', 'generation'])(
     }
   },
 );
+
+test.each([10, 60, 180])(
+  'with a 45 s gap every %i minutes, reopening 30 d takes at most 30 requests and 400 kB',
+  async minutes => {
+    const providers = createFakeProviders();
+    providers.grid.frequencyHz = timeMs => (timeMs % (minutes * MINUTE_MS) < 45_000 ? null : 50);
+    const first = await openStores({ providers });
+    await first.visit('frequency', 30 * DAY_MS);
+    await pass(16 * MINUTE_MS);
+    const app = await first.restart();
+    const before = providers.requests.length;
+    await app.visit('frequency', 30 * DAY_MS);
+    expect(providers.requests.length - before).toBeLessThanOrEqual(30);
+    expect(providers.bytesSince(before)).toBeLessThanOrEqual(400_000);
+  },
+);

@@ -10,6 +10,8 @@ withFakeClock();
 
 const TODAY = 'cache/frequency/2026-10-14';
 const itemsOf = app => app.snapshots.store.getState().items;
+const shownTiles = ({ settings }) =>
+  settings.store.getState().tiles.flatMap(tile => (tile.visible ? tile.tileId : []));
 const setAside = app =>
   Object.entries(app.storage.contents())
     .filter(([key]) => key.startsWith('set-aside/'))
@@ -122,6 +124,73 @@ test('after a failed read nothing of the user’s is overwritten, and it returns
   });
 });
 
+test('a tile hidden or moved while the settings could not be read changes the saved layout, not the default', async () => {
+  const app = await usedApp();
+  await app.settings.moveTile('gas', 0);
+  await app.settings.showTile('carbon', false);
+  app.storage.failReads = true;
+  const blind = await app.restart();
+  await blind.settings.showTile('price', false);
+  app.storage.failReads = false;
+  await blind.settings.moveTile('frequency', 0);
+  for (const each of [blind, await blind.restart()])
+    expect(shownTiles(each)).toEqual(['frequency', 'gas', 'demand', 'generation', 'interconnectors']);
+});
+
+test('an unknown or repeated tile is set aside, and the rest of the layout stays', async () => {
+  const tiles = ['gas', 'tides', 'price', 'gas'].map(tileId => ({ tileId, visible: tileId !== 'price' }));
+  const text = JSON.stringify({ version: 1, tiles });
+  const app = await openStores({ storage: createMemoryStorage({ settings: text }) });
+  expect(shownTiles(app)).toEqual(['gas', ...FEED_IDS.filter(id => !['gas', 'price'].includes(id))]);
+  expect(setAside(app)).toEqual([text]);
+});
+
+test('a day or a status that cannot be read is not overwritten, and new readings join the day once it can be', async () => {
+  const app = await usedApp();
+  const before = app.storage.contents();
+  app.storage.failReads = true;
+  app.providers.on('gas', { status: 500 });
+  const blind = await app.restart();
+  await pass(6 * MINUTE_MS);
+  expect(blind.storage.contents()).toMatchObject({
+    [TODAY]: before[TODAY],
+    'cache/gas': before['cache/gas'],
+  });
+
+  app.storage.failReads = false;
+  await blind.cache.read('frequency', lastMs(HOUR_MS));
+  const reopened = await blind.restart({ connected: false });
+  await reopened.cache.read('frequency', lastMs(DAY_MS));
+  expect(reopened.summary('frequency', 'milliHz', lastMs(12 * HOUR_MS)).count).toBe(12 * 240 - 2);
+});
+
+test.each([
+  ['nothing', 0],
+  ['only small values', 10_000],
+])(
+  'while storage takes %s, an hour does not serialise the unsaved month again and again',
+  async (_, limit) => {
+    const app = await usedApp();
+    const { setMany } = app.storage;
+    let bytes = 0;
+    app.storage.setMany = async batch => {
+      const size = Object.values(batch).join('').length;
+      bytes += size;
+      if (size > limit) throw new Error('Disk full');
+      return setMany(batch);
+    };
+    await app.visit('frequency', 30 * DAY_MS);
+    bytes = 0;
+    await pass(HOUR_MS);
+    expect(bytes).toBeLessThan(5_000_000);
+    expect(app.cache.store.getState().storageProblem).toBe('write');
+
+    app.storage.setMany = setMany;
+    await pass(5 * MINUTE_MS);
+    expect([...app.storage.values.keys()].filter(key => key.startsWith('cache/frequency/'))).toHaveLength(31);
+  },
+);
+
 test('on a full disk fresh values still show, and are saved once there is room', async () => {
   const app = await usedApp();
   const before = app.storage.contents();
@@ -191,7 +260,7 @@ test('a setting, tile or metric that stored data predates takes its default, and
   expect(settings).toMatchObject({ demandUnit: 'MW', refreshMinutes: 5, problem: null });
   expect(settings.tiles.map(({ tileId, visible }) => visible && tileId)).toEqual([
     false,
-    ...FEED_IDS.slice(0, 6),
+    ...FEED_IDS.filter(id => id !== 'gas'),
   ]);
   expect(reopened.snapshots.store.getState().problem).toBeNull();
   expect(FEED_IDS.filter(id => !savedValue(FEEDS[id], itemsOf(reopened)[0]))).toEqual(['gas']);
