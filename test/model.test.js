@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { valuesAtTime } from '../src/stores/cache/chunks';
 import { FEED_IDS, FEEDS } from '../src/stores/feeds';
@@ -15,12 +16,25 @@ withFakeClock();
 
 const RUNS = Number(process.env.MODEL_RUNS ?? 16);
 const STEPS = 125;
+const CLOCK_ERRORS_MS = [
+  0,
+  0,
+  10 * MINUTE_MS,
+  -14 * MINUTE_MS,
+  3 * HOUR_MS,
+  -3 * HOUR_MS,
+  365 * DAY_MS,
+  -365 * DAY_MS,
+];
 
 const detail = (feedId, days) => ({ feedId, ranges: () => [[feedId, rollingRangeAt(days * DAY_MS)]] });
 const compare = days => ({
-  ranges: ({ cache }) =>
+  ranges: ({ cache, clock }) =>
     FEED_IDS.map(id => {
-      const range = rangeAround(FEEDS[id], (cache.statusOf(id).latest?.timeMs ?? Date.now()) - days * DAY_MS);
+      const range = rangeAround(
+        FEEDS[id],
+        (cache.statusOf(id).latest?.timeMs ?? clock.now()) - days * DAY_MS,
+      );
       return [id, () => range, range.fromMs];
     }),
   toLoad: rangeToLoad,
@@ -37,8 +51,8 @@ const SCREENS = [
   { feedId: 'interconnectors', ranges: () => [] },
   {
     feedId: 'price',
-    ranges() {
-      const today = ukDayRange(ukDate(Date.now()));
+    ranges({ clock }) {
+      const today = ukDayRange(ukDate(clock.now()));
       return [['price', () => today, today.fromMs]];
     },
   },
@@ -82,16 +96,9 @@ async function play(steps) {
   const world = createWorld();
   /** The ranges that each GridFeed method has answered for. */
   const answered = { frequency: [], demand: [], carbon: [] };
-  /** Where a reply left rows out, and so any revisions of them. */
-  let unrevised = [];
   const noting = (feedId, get) => async (range, options) => {
     const records = await get(range, options);
     answered[feedId] = mergeSpans([...answered[feedId], [range.fromMs, range.toMs + 1]]);
-    if (
-      feedId === 'frequency' &&
-      records.length < (Math.min(range.toMs, Date.now() - 3 * MINUTE_MS) - range.fromMs) / 15_000
-    )
-      unrevised = mergeSpans([...unrevised, [range.fromMs, Date.now()]]);
     return records;
   };
   const wrapFeed = feed => ({
@@ -138,11 +145,25 @@ async function play(steps) {
     }
   }
 
-  async function expectExactAfter20Minutes() {
+  /** A fresh install with a right clock, once it has loaded the screen. */
+  async function freshInstall() {
+    const fresh = await openStores({ providers: world.providers });
+    const leaveFresh = show(fresh, screen);
+    await pass(100);
+    leaveFresh();
+    fresh.setForeground(false);
+    return fresh;
+  }
+
+  /** Whatever the source has not changed in those 21 minutes must be as a fresh install has it. */
+  async function expectAsFreshAfter21Minutes() {
     world.heal();
     app.setConnected(true);
     await app.settings.change({ refreshMinutes: 5 });
-    await pass(20 * MINUTE_MS);
+    const first = await freshInstall();
+    await pass(21 * MINUTE_MS);
+    const last = await freshInstall();
+    expect(Math.abs(app.clock.now() - Date.now())).toBeLessThan(30 * SECOND_MS);
     expect(app.connection.store.getState().offline).toBe(false);
     for (const feedId of FEED_IDS) {
       const { latest, lastError } = app.cache.statusOf(feedId);
@@ -150,17 +171,15 @@ async function play(steps) {
       expect([feedId, lastError, isCurrent]).toEqual([feedId, null, true]);
       expect(Date.now() - latest.timeMs).toBeLessThanOrEqual(CHECKED[feedId].behindMs);
     }
-    for (const { feedId, slots, unloaded } of rangesShown(app, screen)) {
-      // Only the newest slots may still be unpublished, a forecast or unrevised.
-      const settledMs =
-        Date.now() - CHECKED[feedId].behindMs - (feedId === 'carbon' ? HOUR_MS / 4 : 2 * MINUTE_MS);
-      const isExcused = ({ timeMs, value }) =>
-        feedId === 'frequency' && value !== null && spansHold(unrevised, timeMs);
-      const wrong = slots.find(
-        slot =>
-          slot.timeMs <= settledMs && slot.value !== world.truth(feedId, slot.timeMs) && !isExcused(slot),
-      );
-      expect([feedId, wrong, unloaded]).toEqual([feedId, undefined, []]);
+    for (const { feedId, range, slots, unloaded } of rangesShown(app, screen)) {
+      const chunks = [app, first, last].map(each => each.shown(feedId, range));
+      const differing = slots
+        .map(({ timeMs }) => [timeMs, ...chunks.map(each => valuesAtTime(FEEDS[feedId], each, timeMs))])
+        .find(
+          ([, watched, before, after]) =>
+            isDeepStrictEqual(before, after) && !isDeepStrictEqual(watched, after),
+        );
+      expect([feedId, differing, unloaded]).toEqual([feedId, undefined, []]);
     }
     expect(app.unloaded('frequency', lastMs(HOUR_MS))).toEqual([]);
   }
@@ -187,8 +206,9 @@ async function play(steps) {
       }),
     clear: () => open(screen, app.clearCache),
     fault: n => Object.values(world.faults)[n % Object.keys(world.faults).length](n >> 3),
+    setClock: n => (app.phone.aheadMs = CLOCK_ERRORS_MS[n % CLOCK_ERRORS_MS.length]),
     heal: world.heal,
-    settle: expectExactAfter20Minutes,
+    settle: expectAsFreshAfter21Minutes,
   };
 
   for (const [name, n] of [...steps, ['settle']]) {
@@ -211,6 +231,7 @@ const WEIGHTS = {
   background: 2,
   kill: 1,
   clear: 1,
+  setClock: 2,
   settle: 1,
 };
 const anyStep = fc.tuple(
@@ -219,6 +240,6 @@ const anyStep = fc.tuple(
 );
 
 test.each(Array.from({ length: RUNS }, (_, seed) => seed))(
-  `after ${STEPS} random steps from seed %i, a healthy provider’s data is shown exactly; until then, honestly`,
+  `after ${STEPS} random steps from seed %i, a phone that watched equals a fresh install; until then, it is honest`,
   seed => play(fc.sample(anyStep, { seed, numRuns: STEPS, unbiased: true })),
 );

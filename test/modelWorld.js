@@ -4,10 +4,24 @@ import { ukDate, ukDayRange } from '../src/utils/ukTime';
 import { createFakeProviders } from './fakeProviders';
 import { ROUTES, rowsOfReply } from './providerReplies';
 
-// Providers whose true values are known for every slot, and which misbehave on demand.
+// Providers that publish in batches, revise, emit dropouts, and misbehave further on demand.
 
 const ripple = (timeMs, size) => Math.floor(timeMs / 15_000) % size;
-const FREQUENCY_REVISED_AFTER_MS = 4 * MINUTE_MS;
+
+/** Each within its feed's settling time. */
+const REVISED_AFTER_MS = {
+  frequency: 4 * MINUTE_MS,
+  demand: 7 * HOUR_MS,
+  carbon: 5 * HOUR_MS,
+  interconnectors: 2 * HOUR_MS,
+  price: 3 * HOUR_MS,
+};
+
+/** An hour in every five has a dropout averaged in. Its second half hour passes until the next is published. */
+function meteredMix(timeMs) {
+  const mix = fixedGrid.mix();
+  return Math.floor(timeMs / HOUR_MS) % 5 === 0 ? { ...mix, wind: 7000, gas: 3000, nuclear: 2000 } : mix;
+}
 
 /**
  * For each feed: the `column` that is checked, the `grid` value behind it, and the most that the newest reading trails
@@ -29,35 +43,36 @@ export function createWorld() {
   let isWithheld = () => false;
   const rewritesOf = timeMs => rewrites.filter(day => isInRange(day, timeMs)).length;
 
-  /** Every value that a slot has had, in stored numbers. The last is the true one. */
+  /** Every value that a slot has had, in stored numbers. The last is the settled one. */
   const versions = {
     frequency: timeMs => [49701 + ripple(timeMs, 601), 49700 + ripple(timeMs, 601)],
-    demand: timeMs => [20000 + ripple(timeMs, 997)],
-    carbon: timeMs => [107 + ripple(timeMs, 31), 100 + ripple(timeMs, 31)],
+    demand: timeMs => [20900 + ripple(timeMs, 997), 20000 + ripple(timeMs, 997)],
+    carbon: timeMs => [110, 107, 103, 100].map(grams => grams + ripple(timeMs, 31)),
     generation: timeMs =>
       Array.from(
         { length: rewritesOf(timeMs) + 1 },
         (_, i) => 1000 + (Math.floor(timeMs / (HOUR_MS / 2)) % 97) + 100 * i,
       ),
-    interconnectors: timeMs => [1 + ripple(timeMs, 991)],
-    price: timeMs => [100 * (ripple(timeMs, 89) - 10)],
+    interconnectors: timeMs => [51 + ripple(timeMs, 991), 1 + ripple(timeMs, 991)],
+    price: timeMs => [100 * ripple(timeMs, 89), 100 * (ripple(timeMs, 89) - 10)],
     gas: timeMs => [9000 + ripple(timeMs, 499)],
   };
-  const truth = (feedId, timeMs) => versions[feedId](timeMs).at(-1);
+  function stored(feedId, timeMs, nowMs) {
+    const isRevised = nowMs - timeMs >= (REVISED_AFTER_MS[feedId] ?? 0);
+    return versions[feedId](timeMs).at(isRevised ? -1 : -2);
+  }
 
-  const published = {
-    frequency: (timeMs, nowMs) =>
-      versions.frequency(timeMs)[Number(nowMs - timeMs >= FREQUENCY_REVISED_AFTER_MS)] / 1000,
-    demand: timeMs => truth('demand', timeMs),
-    carbon: timeMs => truth('carbon', timeMs),
-    generation: timeMs => ({ ...fixedGrid.mix(), solar: truth('generation', timeMs) }),
-    price: timeMs => truth('price', timeMs) / 100,
-    gas: timeMs => truth('gas', timeMs),
+  const toGridValue = {
+    frequency: milliHz => milliHz / 1000,
+    generation: (solar, timeMs) => ({ ...meteredMix(timeMs), solar }),
+    interconnectors: INTFR => ({ ...fixedGrid.flowsMW(), INTFR }),
+    price: pence => pence / 100,
   };
-  for (const [feedId, valueAt] of Object.entries(published))
-    providers.grid[CHECKED[feedId].grid] = (timeMs, nowMs) =>
-      isWithheld(timeMs, nowMs) ? null : valueAt(timeMs, nowMs);
-  providers.grid.flowsMW = timeMs => ({ ...fixedGrid.flowsMW(), INTFR: truth('interconnectors', timeMs) });
+  for (const [feedId, { grid }] of Object.entries(CHECKED))
+    providers.grid[grid] = (timeMs, nowMs) => {
+      const value = stored(feedId, timeMs, nowMs);
+      return isWithheld(timeMs, nowMs) ? null : (toGridValue[feedId]?.(value, timeMs) ?? value);
+    };
 
   const routeOf = n => [...Object.keys(ROUTES), '*'][n % (Object.keys(ROUTES).length + 1)];
   const delay = ms => new Promise(resolve => setTimeout(resolve, ms));
@@ -65,7 +80,6 @@ export function createWorld() {
   return {
     providers,
     versions,
-    truth,
     heal() {
       providers.heal();
       isWithheld = () => false;

@@ -37,7 +37,7 @@ const fuels =
           NPSHYD: mix.hydro,
           NUCLEAR: mix.nuclear,
           WIND: mix.wind - SMALL_WIND_MW,
-          ...grid.flowsMW(timeMs),
+          ...grid.flowsMW(timeMs, nowMs),
         }).map(([fuelType, generation]) => ({ ...period, fuelType, generation }));
       },
     );
