@@ -119,10 +119,10 @@ test.each([
   providers.on(route, ({ json }) => rowsOfReply(json).splice(0));
   await openApp({ providers });
   await openTile(feedId);
-  expect(textOf('newest')).toContain('Nothing published lately');
+  expect(textOf('newest')).toContain('No usable figure lately');
   providers.heal();
   await wait(20 * MINUTE_MS);
-  expect(textOf()).not.toMatch(/Nothing published|No readings|No prices|No comparison| have a /);
+  expect(textOf()).not.toMatch(/No usable|No prices|No comparison| have a /);
 });
 
 test('history follows carbon actuals that come late', async () => {

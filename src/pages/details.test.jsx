@@ -20,7 +20,7 @@ test.each(FEED_IDS)('%s has loading, failed, empty and offline states', async fe
 
   app.feed.setFault({});
   await press('Refresh');
-  expect(textOf('newest')).toMatch(/^– Nothing published lately/);
+  expect(textOf('newest')).toMatch(/^– No usable figure lately/);
   expect(pageText()).not.toMatch(/Unavailable|Partly|NaN/);
   expect(pageText().includes('No interconnector data for this period')).toBe(feedId === 'interconnectors');
 
@@ -140,4 +140,27 @@ test('the gas chart counts its gaps out of 90 days', async () => {
   await openApp({ grid: { gasGWh: timeMs => (timeMs > TEATIME_MS - 48 * DAY_MS ? 9000 : null) } });
   await openTile('gas');
   expect(pageText()).toContain('48 of 90 days have a figure.');
+});
+
+test.each([
+  ['demand', { demandMW: () => 12 }],
+  ['generation', { mix: () => ({ ...fixedGrid.mix(), wind: 20000, gas: 10, nuclear: 0 }) }],
+  ['frequency', { frequencyHz: () => 0 }],
+])('%s that is published and refused is not called unpublished', async (feedId, grid) => {
+  const providers = createFakeProviders({ grid: { ...fixedGrid, ...grid } });
+  providers.on('*', ({ json }) => json.forEach?.(row => row.fuelType === 'OCGT' && (row.generation = 0)));
+  await openApp({ providers });
+  await openTile(feedId);
+  expect(textOf('newest')).toMatch(/^– No usable figure lately/);
+  expect(pageText()).not.toMatch(/published|No readings/);
+});
+
+test('with no solar at midday, a fresh install shows the mix before it, with its own time', async () => {
+  jest.setSystemTime(Date.parse('2026-10-14T11:27:00Z'));
+  const mix = timeMs => ({
+    ...fixedGrid.mix(),
+    solar: timeMs === Date.parse('2026-10-14T11:00Z') ? 0 : 2000,
+  });
+  await openApp({ providers: createFakeProviders({ grid: { ...fixedGrid, mix } }) });
+  expect(textOf('tile-generation')).toMatch(/as of 11:55 .*Solar 8\.3%/);
 });

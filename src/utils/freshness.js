@@ -24,6 +24,6 @@ export function staleReason(
   if (error) return 'The feed is failing, so this is the last reading received.';
   if (loading) return 'Fetching a newer reading.';
   if (toppedUp || isSourceLate(feed, latest.timeMs, lastSuccessMs))
-    return 'The source is late: it has published nothing newer.';
+    return 'The source is late: it has no newer usable reading.';
   return `${describeAutoRefresh(refreshMinutes)}. Refresh for a newer reading.`;
 }

@@ -6,9 +6,9 @@ import { useRangeEnd } from '../../stores/rangeHooks';
 import { describeCoverage } from '../../utils/coverage';
 
 /** Time that is not loaded is never called empty. */
-export function whyEmpty({ load, unloaded }, nothingPublished = 'No readings in this period') {
+export function whyEmpty({ load, unloaded }, nothingUsable = 'No usable readings in this period') {
   if (load.loading) return 'Loading…';
-  return unloaded.length > 0 ? 'Not loaded yet' : nothingPublished;
+  return unloaded.length > 0 ? 'Not loaded yet' : nothingUsable;
 }
 
 /** Says what a range's figures cover, and why. Nothing when they cover it all. Slots after `dueMs` are no gap. */

@@ -4,9 +4,10 @@ import { FEEDS } from '../../stores/feeds';
 import { useFeed, useSettings, useToday } from '../../stores/hooks';
 import { TILES } from '../tiles';
 
+/** The last case may be a figure that was published and refused, so it does not say that there was none. */
 export function whyNothing({ error, offline, loading, waiting, lastSuccessMs }) {
   if (loading) return waiting ?? 'Loading…';
-  return error || offline || lastSuccessMs === null ? 'No data yet' : 'Nothing published lately';
+  return error || offline || lastSuccessMs === null ? 'No data yet' : 'No usable figure lately';
 }
 
 function describeNewest(feedId, state, { todayMs, demandUnit }) {
