@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { NO_VALUE } from '../utils/formatNumber';
 import { formatMoment } from '../utils/formatTime';
 import { formatFigure } from '../utils/units';
+import { Badge } from './Badge';
 import { Figure } from './Figure';
 import { Text, useTypeStyle } from './Text';
 import { SPACE, themedStyles } from './theme';
@@ -11,7 +12,17 @@ import { Touchable } from './Touchable';
 /** "16 Oct, 16:53:45" in ems. A column with less room than this wraps. */
 const COLUMN_EMS = 7.3;
 
-const Statistic = memo(function Statistic({ testID, name, value, timeMs, unit, todayMs, seconds, onOpen }) {
+const Statistic = memo(function Statistic({
+  testID,
+  name,
+  value,
+  timeMs,
+  aside,
+  unit,
+  todayMs,
+  seconds,
+  onOpen,
+}) {
   const styles = useStyles();
   const flexBasis = COLUMN_EMS * useTypeStyle('note').fontSize;
   const opens = onOpen && timeMs !== undefined;
@@ -36,6 +47,7 @@ const Statistic = memo(function Statistic({ testID, name, value, timeMs, unit, t
           {formatMoment(timeMs, todayMs, { seconds })}
         </Text>
       )}
+      {aside && <Badge label={aside} variant="aside" />}
     </Cell>
   );
 });
@@ -43,13 +55,16 @@ const Statistic = memo(function Statistic({ testID, name, value, timeMs, unit, t
 /**
  * The low, high and mean of a `summary` (utils/statistics.js), named by `names`; dashes when it is null.
  * With `onOpen(reading)`, the low and the high can be pressed.
+ * `isEstimated(timeMs)` marks either, and `estimatedCount` of the readings marks the mean.
  */
-export function Statistics({ summary, names, ...shared }) {
+export function Statistics({ summary, names, isEstimated, estimatedCount = 0, ...shared }) {
+  const extreme = reading => reading && { ...reading, aside: isEstimated?.(reading.timeMs) && 'estimated' };
+  const meanAside = estimatedCount > 0 && (estimatedCount < summary.count ? 'partly estimated' : 'estimated');
   return (
     <View style={useStyles().row}>
-      <Statistic testID="stat-min" name={names[0]} {...summary?.min} {...shared} />
-      <Statistic testID="stat-max" name={names[1]} {...summary?.max} {...shared} />
-      <Statistic testID="stat-mean" name={names[2]} value={summary?.mean} {...shared} />
+      <Statistic testID="stat-min" name={names[0]} {...extreme(summary?.min)} {...shared} />
+      <Statistic testID="stat-max" name={names[1]} {...extreme(summary?.max)} {...shared} />
+      <Statistic testID="stat-mean" name={names[2]} value={summary?.mean} aside={meanAside} {...shared} />
     </View>
   );
 }

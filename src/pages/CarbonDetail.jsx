@@ -1,8 +1,11 @@
+import { useMemo } from 'react';
 import { CarbonMarks } from '../components/charts/CarbonMarks';
 import { Legend } from '../components/Legend';
 import { Text } from '../components/Text';
 import { useColors } from '../components/theme';
+import { useReadings } from '../stores/rangeHooks';
 import { CARBON_BANDS, carbonBand, describeBandLimits } from '../utils/carbon';
+import { readingAt } from '../utils/statistics';
 import { GRAMS_PER_KWH } from '../utils/units';
 import { DetailScreen } from './parts/DetailScreen';
 import { RangePanel, useRangeView } from './parts/RangePanel';
@@ -16,10 +19,15 @@ const MEASURE = {
 
 export function CarbonDetail() {
   const view = useRangeView('carbon', 'grams');
+  const { series: forecasts, summary } = useReadings('carbon', 'forecast', view.range);
+  const measure = useMemo(
+    () => ({ ...MEASURE, isEstimated: timeMs => readingAt(forecasts, timeMs)?.value === 1 }),
+    [forecasts],
+  );
   const colors = useColors();
   return (
     <DetailScreen feedId="carbon">
-      <RangePanel view={view} measure={MEASURE}>
+      <RangePanel view={view} measure={measure} estimatedCount={summary?.sum}>
         <Legend
           entries={CARBON_BANDS.map(band => ({
             name: `${band.name} ${describeBandLimits(band)}`,

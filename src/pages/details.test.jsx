@@ -164,3 +164,18 @@ test('with no solar at midday, a fresh install shows the mix before it, with its
   await openApp({ providers: createFakeProviders({ grid: { ...fixedGrid, mix } }) });
   expect(textOf('tile-generation')).toMatch(/as of 11:55 .*Solar 8\.3%/);
 });
+
+test('a carbon forecast is marked in the statistics, on the chart and in the readout, until its actual comes', async () => {
+  const forecastMs = Date.parse('2026-10-14T17:00Z');
+  await openApp({ grid: { carbonG: timeMs => (timeMs === forecastMs ? 200 : 120) } });
+  await openTile('carbon');
+  await (await touchChart(9999)).lift();
+  const marked = () =>
+    ['stat-min', 'stat-max', 'stat-mean', 'mark-max', 'readout'].filter(id => /estimated$/.test(textOf(id)));
+  expect(marked()).toEqual(['stat-max', 'stat-mean', 'mark-max', 'readout']);
+  await wait(31 * MINUTE_MS);
+  expect([marked(), textOf('stat-mean')]).toEqual([
+    ['stat-mean'],
+    expect.stringMatching(/partly estimated$/),
+  ]);
+});

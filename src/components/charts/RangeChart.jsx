@@ -23,7 +23,8 @@ function PlainMarks({ plot, columns }) {
 
 /**
  * A series over a range, with its extremes marked and a readout for a touch. `measure` says what is drawn:
- * `{name, unit, seconds?, bandName?(value), axis?(low, high), maxHeightPx?, maxColumns?, Backdrop?, Marks?, Labels?}`.
+ * `{name, unit, seconds?, bandName?(value), isEstimated?(timeMs), axis?(low, high), maxHeightPx?, maxColumns?,
+ * Backdrop?, Marks?, Labels?}`.
  * Columns are a pixel wide unless `maxColumns` allows more. `subjectMs` is a reading to point out.
  * `when` names the range, and a change of it clears the readout. For `peaks` and `onOpen`, see Scrubber.
  */

@@ -38,6 +38,7 @@ export function RangePanel({
   peaks,
   onOpenReadings,
   onOpenMoment,
+  estimatedCount,
   children,
 }) {
   const todayMs = useToday();
@@ -66,6 +67,8 @@ export function RangePanel({
         names={measure.statisticNames ?? STATISTIC_NAMES}
         todayMs={todayMs}
         seconds={measure.seconds}
+        isEstimated={measure.isEstimated}
+        estimatedCount={estimatedCount}
         onOpen={onOpenMoment}
       />
     </Panel>

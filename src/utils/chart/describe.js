@@ -3,7 +3,12 @@ import { formatFigure, formatQuantity } from '../units';
 
 // A range chart in words. `measure` is described in components/charts/RangeChart.jsx.
 
-export const describeTime = ({ seconds }, timeMs, todayMs) => formatMoment(timeMs, todayMs, { seconds });
+/** The mark to put after readings if any is an estimate. */
+export const estimateMark = ({ isEstimated }, readings) =>
+  readings.some(({ timeMs }) => isEstimated?.(timeMs)) ? ' · estimated' : '';
+
+export const describeTime = (measure, timeMs, todayMs) =>
+  formatMoment(timeMs, todayMs, measure) + estimateMark(measure, [{ timeMs }]);
 
 export const describeReading = ({ unit, bandName }, value) =>
   [formatQuantity(value, unit), bandName?.(value)].filter(Boolean).join(' ');

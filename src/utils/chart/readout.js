@@ -5,7 +5,7 @@ import { summarise } from '../statistics';
 import { MINUTE_MS } from '../time';
 import { formatFigure, formatQuantity } from '../units';
 import { columnIndexAt } from './columns';
-import { describeReading, describeTime } from './describe';
+import { describeReading, describeTime, estimateMark } from './describe';
 import { clamp } from './scale';
 
 const SNAP_PX = 12;
@@ -60,6 +60,6 @@ export function readColumn({ measure, series, range, columns, unloaded, todayMs 
   return {
     ...place,
     figures: `${formatFigure(summary.min.value, measure.unit)} to ${formatQuantity(summary.max.value, measure.unit)}`,
-    time: bands ? `${span} · ${bands}` : span,
+    time: (bands ? `${span} · ${bands}` : span) + estimateMark(measure, place.readings),
   };
 }
