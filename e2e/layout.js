@@ -77,6 +77,33 @@ scenario('a biomass share of 10% or more keeps clear of the next swatch', {}, as
   assert.ok(gapPx >= 8);
 });
 
+scenario(
+  'price statistics in the thousands stay on one row at 320 px',
+  { ...SMALL, installed: false },
+  async (phone, page) => {
+    const row = (time, price) => ({
+      startTime: `2026-10-14T${time}Z`,
+      dataProvider: 'APXMIDP',
+      price,
+      volume: 1,
+    });
+    const json = [row('15:00:00', 1234.56), row('16:00:00', -188.88), row('16:30:00', 1983.66)];
+    await page.route(/MID/, route =>
+      route.fulfill({ json, headers: { 'access-control-allow-origin': '*' } }),
+    );
+    await phone.install();
+    await phone.byId('tile-price').tap();
+    await phone.byText('1,009.78').waitFor();
+    const boxes = await Promise.all(
+      ['min', 'max', 'mean'].map(name => phone.byId(`stat-${name}`).boundingBox()),
+    );
+    assert.deepEqual(
+      boxes.map(({ y, height }) => [y, height]),
+      new Array(3).fill([boxes[0].y, 58]),
+    );
+  },
+);
+
 scenario('Compare’s headings stay in view', SMALL, async phone => {
   await phone.byId('tab-compare').tap();
   await phone.byId('compare-gas').scrollIntoViewIfNeeded();

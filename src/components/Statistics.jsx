@@ -2,15 +2,17 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { NO_VALUE } from '../utils/formatNumber';
 import { formatMoment } from '../utils/formatTime';
-import { formatFigure } from '../utils/units';
+import { formatFigure, formatQuantity } from '../utils/units';
 import { Badge } from './Badge';
 import { Figure } from './Figure';
 import { Text, useTypeStyle } from './Text';
 import { SPACE, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-/** "16 Oct, 16:53:45" in ems. A column with less room than this wraps. */
-const COLUMN_EMS = 7.3;
+/** "16 Oct, 16:53" in ems, so that the columns stay put as their contents change. */
+const COLUMN_EMS = 6.3;
+/** A longer unit would not fit beside three figures. The chart above names it, and a screen reader hears it. */
+const SHORT_UNIT_CHARACTERS = 3;
 
 const Statistic = memo(function Statistic({
   testID,
@@ -24,14 +26,18 @@ const Statistic = memo(function Statistic({
   onOpen,
 }) {
   const styles = useStyles();
-  const flexBasis = COLUMN_EMS * useTypeStyle('note').fontSize;
+  const minWidth = COLUMN_EMS * useTypeStyle('note').fontSize;
   const opens = onOpen && timeMs !== undefined;
+  const isShort = unit.symbol.length <= SHORT_UNIT_CHARACTERS;
+  const time = timeMs !== undefined && formatMoment(timeMs, todayMs, { seconds });
+  const spoken = [name, value === undefined ? 'no value' : formatQuantity(value, unit), time, aside];
   const Cell = opens ? Touchable : View;
   return (
     <Cell
       testID={testID}
       accessible
-      style={[styles.cell, { flexBasis }]}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={[styles.cell, { minWidth }]}
       {...(opens && { accessibilityHint: 'Opens the close-up', onPress: () => onOpen({ timeMs, value }) })}
     >
       <Text variant="note" tone="muted">
@@ -40,11 +46,11 @@ const Statistic = memo(function Statistic({
       {value === undefined ? (
         <Figure variant="stat" figure={NO_VALUE} muted />
       ) : (
-        <Figure variant="stat" figure={formatFigure(value, unit)} unit={unit.symbol} />
+        <Figure variant="stat" figure={formatFigure(value, unit)} unit={isShort && unit.symbol} />
       )}
-      {timeMs !== undefined && (
+      {time && (
         <Text variant="note" tone={opens ? 'pen' : 'muted'} style={opens && styles.link}>
-          {formatMoment(timeMs, todayMs, { seconds })}
+          {time}
         </Text>
       )}
       {aside && <Badge label={aside} variant="aside" />}

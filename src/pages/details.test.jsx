@@ -69,7 +69,7 @@ test.each([
   await openApp({ grid: { priceGBP: () => 50 } });
   await openTile('price');
   expect(screen.getAllByTestId('price-bar')).toHaveLength(bars);
-  expect(textOf('stat-max')).toBe('High 50.00 £/MWh 00:00');
+  expect(textOf('stat-max')).toBe('High 50.00 00:00');
 });
 
 test('gas with nothing near last year’s date says "No comparison"', async () => {
