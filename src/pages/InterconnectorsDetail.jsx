@@ -4,12 +4,11 @@ import { Panel, Row, TableRow } from '../components/layout';
 import { EmptyState } from '../components/Notice';
 import { Text, useTypeStyle } from '../components/Text';
 import { SPACE, useColors } from '../components/theme';
-import { FEEDS } from '../stores/feeds';
 import { useFeed } from '../stores/hooks';
-import { isSourceLate } from '../utils/freshness';
 import {
   describeFlow,
   describeLinkCount,
+  describeNet,
   flowDirection,
   linksByMagnitude,
   netImportMW,
@@ -19,7 +18,7 @@ import { DetailScreen } from './parts/DetailScreen';
 /** "Export 1,000 MW" in ems, so that the arrows before it line up. */
 const FLOW_EMS = 8;
 
-function FlowRow({ name, detail, flowMW, tone, variant = 'cell', ...props }) {
+function FlowRow({ name, detail, flowMW, words = describeFlow(flowMW), tone, variant = 'cell', ...props }) {
   const minWidth = FLOW_EMS * useTypeStyle(variant).fontSize;
   return (
     <TableRow {...props}>
@@ -36,7 +35,7 @@ function FlowRow({ name, detail, flowMW, tone, variant = 'cell', ...props }) {
       <Row style={styles.flow}>
         <Icon name={flowDirection(flowMW).icon} tone="muted" />
         <Text variant={variant} tone={flowMW === null ? 'muted' : tone} style={{ minWidth }}>
-          {describeFlow(flowMW)}
+          {words}
         </Text>
       </Row>
     </TableRow>
@@ -45,6 +44,7 @@ function FlowRow({ name, detail, flowMW, tone, variant = 'cell', ...props }) {
 
 function Flows({ flows, tone }) {
   const { ink } = useColors();
+  const shortfall = describeLinkCount(flows);
   return (
     <Panel title="Flow on each link">
       {linksByMagnitude(flows).map(({ key, country, linkName, flowMW }) => (
@@ -60,9 +60,10 @@ function Flows({ flows, tone }) {
       <FlowRow
         testID="net-flow"
         name="Net total"
-        detail={describeLinkCount(flows)}
+        detail={shortfall}
         flowMW={netImportMW(flows)}
-        tone={tone}
+        words={describeNet(netImportMW(flows))}
+        tone={shortfall ? 'muted' : tone}
         variant="total"
         style={[styles.net, { borderTopColor: ink }]}
       />
@@ -72,16 +73,12 @@ function Flows({ flows, tone }) {
 
 export function InterconnectorsDetail() {
   const { latest, muted, error, lastSuccessMs } = useFeed('interconnectors');
-  const answeredEmpty =
-    lastSuccessMs !== null &&
-    !error &&
-    (!latest || isSourceLate(FEEDS.interconnectors, latest.timeMs, lastSuccessMs));
+  const answeredEmpty = !latest && lastSuccessMs !== null && !error;
   return (
     <DetailScreen feedId="interconnectors">
-      {answeredEmpty ? (
+      {latest && <Flows flows={latest.values} tone={muted ? 'muted' : 'ink'} />}
+      {answeredEmpty && (
         <EmptyState icon="swap-horizontal" message="No interconnector data for this period" />
-      ) : (
-        latest && <Flows flows={latest.values} tone={muted ? 'muted' : 'ink'} />
       )}
     </DetailScreen>
   );

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { createFakeProviders } from '../../test/fakeProviders';
 import { openApp, openTile, press, tap, textOf, touchChart, wait } from '../../test/openApp';
 import { TEATIME_MS, withFakeClock } from '../../test/openStores';
 import { fixedGrid } from '../api/standIn/fixedGrid';
+import { PALETTES } from '../components/theme';
 import { FEED_IDS } from '../stores/feeds';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time';
 
@@ -10,6 +12,8 @@ withFakeClock();
 
 const NOTHING = Object.fromEntries(Object.keys(fixedGrid).map(name => [name, () => null]));
 const pageText = () => textOf('page');
+const isMuted = words =>
+  StyleSheet.flatten(screen.getByText(words).props.style).color === PALETTES.light.muted;
 
 test.each(FEED_IDS)('%s has loading, failed, empty and offline states', async feedId => {
   const app = await openApp({ grid: NOTHING, fault: { delayMs: 3000, status: 500 } });
@@ -111,14 +115,26 @@ test('the net is from the newest moment with every link; failing that it says wh
   expect(JSON.parse(app.storage.values.get('snapshots')).items[0].netImportMW).toBeNull();
   await openTile('interconnectors');
   expect(pageText()).toContain('Netherlands BritNed No reading Net total 9 of 10 links Import 600 MW');
+  expect(['0.6', 'Import 600 MW', 'Export 800 MW'].map(isMuted)).toEqual([true, true, false]);
 });
 
-test('the empty message never sits above a table of flows', async () => {
+test('when the source is late the rows stay, muted, with no empty message', async () => {
   const app = await openApp();
   app.grid.flowsMW = () => null;
   await openTile('interconnectors');
+  expect(isMuted('Export 800 MW')).toBe(false);
   await wait(50 * MINUTE_MS);
-  expect(pageText()).toMatch(/Stale.*No interconnector data for this period$/);
+  expect(pageText()).toMatch(/Stale.*Net total Import 1,100 MW$/);
+  expect(isMuted('Export 800 MW')).toBe(true);
+});
+
+test('a net of zero is balanced, not "No flow"', async () => {
+  await openApp({ grid: { flowsMW: () => ({ ...fixedGrid.flowsMW(), INTFR: -1900 }) } });
+  await openTile('interconnectors');
+  expect([textOf('newest'), textOf('net-flow')]).toEqual([
+    '0 MW net flow as of 18:00',
+    'Net total Balanced, 0 MW',
+  ]);
 });
 
 test('the carbon legend gives its thresholds', async () => {

@@ -9,7 +9,7 @@ export const isStale = ({ freshMs }, timeMs, nowMs) =>
   ageSeconds(timeMs, nowMs) * SECOND_MS > freshMs || isBeyondClock(timeMs, nowMs);
 
 /** Whether the newest value was already stale when the source last answered. */
-export const isSourceLate = (feed, timeMs, lastSuccessMs) =>
+const isSourceLate = (feed, timeMs, lastSuccessMs) =>
   lastSuccessMs !== null && lastSuccessMs - timeMs > feed.freshMs;
 
 export const describeAutoRefresh = refreshMinutes =>

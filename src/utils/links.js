@@ -63,6 +63,9 @@ export function describeFlow(flowMW) {
   return flowMW ? `${name} ${formatQuantity(Math.abs(flowMW), MEGAWATTS)}` : name;
 }
 
+/** A net of zero has power flowing both ways, since a reply with every link at zero is refused. */
+export const describeNet = netMW => (netMW === 0 ? 'Balanced, 0 MW' : describeFlow(netMW));
+
 /** A small net would round to "0.0 GW". */
 export const netFlowUnit = netMW => (Math.abs(netMW) < 100 ? MEGAWATTS : GIGAWATTS);
 

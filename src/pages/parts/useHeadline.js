@@ -24,11 +24,12 @@ function describeNewest(feedId, state, { todayMs, demandUnit }) {
   const { figure, unit, words = tile.words } = present(feed, stored, demandUnit);
   const shown = { figure, unit, words };
   const meaning = tile.meaning?.(stored);
-  const note = [formatAsOf(feed, timeMs, todayMs), feed.shortfall(latest.values)].filter(Boolean).join(' · ');
+  const shortfall = feed.shortfall(latest.values);
+  const note = [formatAsOf(feed, timeMs, todayMs), shortfall].filter(Boolean).join(' · ');
   const spoken = [stale && 'stale', toPhrase(shown), meaning?.label, estimated && 'estimated', note];
   return {
     sentence: `${tile.title}: ${spoken.filter(Boolean).join(', ')}`,
-    headline: { shown, meaning, note, estimated, stale, muted },
+    headline: { shown, meaning, note, estimated, stale, muted: muted || shortfall !== null },
   };
 }
 
