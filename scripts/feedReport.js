@@ -1,9 +1,10 @@
 import { joinRows } from '../src/stores/cache/partners';
 import { blankChunk, chunkStartsIn, withRows } from '../src/stores/cache/chunks';
-import { present, rowValue, toPhrase } from '../src/stores/conditions';
+import { rowValue } from '../src/stores/conditions';
 import { FEED_IDS, FEEDS } from '../src/stores/feeds';
 import { formatAge } from '../src/utils/formatTime';
 import { ageSeconds, isStale } from '../src/utils/freshness';
+import { present, toPhrase } from '../src/utils/metricWords';
 import { CLOCK_SLACK_MS, HOUR_MS } from '../src/utils/time';
 
 async function recentRows(gridFeed, feed, nowMs) {

@@ -1,5 +1,5 @@
 import { decodeChunk } from '../src/stores/cache/format';
-import { savedValue } from '../src/stores/conditions';
+import { valueIn } from '../src/stores/conditions';
 import { FEED_IDS, FEEDS } from '../src/stores/feeds';
 import { findExcursions } from '../src/utils/excursions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/utils/time';
@@ -263,7 +263,7 @@ test('a setting, tile or metric that stored data predates takes its default, and
     ...FEED_IDS.filter(id => id !== 'gas'),
   ]);
   expect(reopened.snapshots.store.getState().problem).toBeNull();
-  expect(FEED_IDS.filter(id => !savedValue(FEEDS[id], itemsOf(reopened)[0]))).toEqual(['gas']);
+  expect(FEED_IDS.filter(id => !valueIn(FEEDS[id], itemsOf(reopened)[0]))).toEqual(['gas']);
 });
 
 test('a value that changes while it is being written is saved too', async () => {

@@ -5,10 +5,11 @@ import { Panel, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { SPACE, themedStyles } from '../../components/theme';
-import { changeBetween, savedValue, comparableValue } from '../../stores/conditions';
+import { comparableValue, valueIn } from '../../stores/conditions';
 import { FEEDS } from '../../stores/feeds';
 import { useFeed, useOffline, useServices, useSettings } from '../../stores/hooks';
 import { useEarlierRow } from '../../stores/moment';
+import { changeBetween } from '../../utils/metricWords';
 import { MetricValue, SavedValue } from './MetricValue';
 import { whyNothing } from './useHeadline';
 
@@ -84,7 +85,7 @@ function ComparisonRow({ feedId, then, thenError, children }) {
 
 export function SavedComparison({ feedId, snapshot }) {
   return (
-    <ComparisonRow feedId={feedId} then={savedValue(FEEDS[feedId], snapshot)}>
+    <ComparisonRow feedId={feedId} then={valueIn(FEEDS[feedId], snapshot)}>
       <SavedValue feedId={feedId} snapshot={snapshot} reason="Not in this snapshot" />
     </ComparisonRow>
   );

@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../components/Figure';
 import { Qualifiers } from '../../components/Headline';
 import { Text } from '../../components/Text';
-import { formatAsOf, present, savedValue } from '../../stores/conditions';
+import { valueIn } from '../../stores/conditions';
 import { FEEDS } from '../../stores/feeds';
 import { useSettings, useToday } from '../../stores/hooks';
 import { NO_VALUE } from '../../utils/formatNumber';
 import { isStale } from '../../utils/freshness';
 import { parseInstant } from '../../utils/isoTime';
+import { formatAsOf, present } from '../../utils/metricWords';
 
 /** A value (stores/conditions.js) with its own time, or a dash with the `reason` for having none. */
 export function MetricValue({ feedId, value, stale = false, reason }) {
@@ -31,7 +32,7 @@ export function MetricValue({ feedId, value, stale = false, reason }) {
 
 /** A snapshot's value, marked if it was already stale when saved. */
 export function SavedValue({ feedId, snapshot, reason }) {
-  const value = savedValue(FEEDS[feedId], snapshot);
+  const value = valueIn(FEEDS[feedId], snapshot);
   const stale = value !== null && isStale(FEEDS[feedId], value.timeMs, parseInstant(snapshot.createdAt));
   return <MetricValue feedId={feedId} value={value} stale={stale} reason={reason} />;
 }

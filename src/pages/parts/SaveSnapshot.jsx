@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
-import { savedValue } from '../../stores/conditions';
+import { valueIn } from '../../stores/conditions';
 import { FEED_IDS, FEEDS } from '../../stores/feeds';
 import { useServices } from '../../stores/hooks';
 import { MAX_SNAPSHOTS } from '../../stores/snapshots';
@@ -12,7 +12,7 @@ import { isStale } from '../../utils/freshness';
 import { parseInstant } from '../../utils/isoTime';
 
 function describeSaved(snapshot) {
-  const values = FEED_IDS.map(id => [FEEDS[id], savedValue(FEEDS[id], snapshot)]);
+  const values = FEED_IDS.map(id => [FEEDS[id], valueIn(FEEDS[id], snapshot)]);
   const savedMs = parseInstant(snapshot.createdAt);
   const flaws = Object.entries({
     missing: values.filter(([, value]) => !value).length,

@@ -1,7 +1,8 @@
 import { useChangeAnnouncement } from '../../components/announce';
-import { formatAsOf, present, rowValue, toPhrase } from '../../stores/conditions';
+import { rowValue } from '../../stores/conditions';
 import { FEEDS } from '../../stores/feeds';
 import { useFeed, useSettings, useToday } from '../../stores/hooks';
+import { formatAsOf, present, toPhrase } from '../../utils/metricWords';
 import { TILES } from '../tiles';
 
 /** The last case may be a figure that was published and refused, so it does not say that there was none. */
