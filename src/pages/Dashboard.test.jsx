@@ -81,7 +81,7 @@ test('with every tile hidden it points to Settings, and snapshots still hold eve
   expect(screen.getByText('Dashboard tiles')).toBeOnTheScreen();
   await tap('tab-snapshots');
   await tap('snapshot-row');
-  expect(screen.getAllByText(/^as of/)).toHaveLength(7);
+  expect(FEED_IDS.filter(id => !textOf(`saved-${id}`).includes('as of'))).toEqual([]);
 });
 
 test('MW applies wherever demand appears', async () => {

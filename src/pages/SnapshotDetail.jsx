@@ -1,14 +1,17 @@
 import { StyleSheet } from 'react-native';
+import { Qualifiers } from '../components/Headline';
 import { Panel, TableRow } from '../components/layout';
 import { MixTable } from '../components/MixTable';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { useTextScale } from '../components/theme';
+import { valueIn } from '../stores/conditions';
 import { FEED_IDS, FEEDS } from '../stores/feeds';
-import { useSnapshots } from '../stores/hooks';
+import { useSnapshots, useToday } from '../stores/hooks';
 import { NO_VALUE } from '../utils/formatNumber';
 import { formatDateTime } from '../utils/formatTime';
 import { parseInstant } from '../utils/isoTime';
+import { formatAsOf } from '../utils/metricWords';
 import { SavedValue } from './parts/MetricValue';
 
 /** Past this text size a name no longer fits half the row, so its value goes under it. */
@@ -16,6 +19,9 @@ const STACKING_SCALE = 1.15;
 
 function Contents({ snapshot }) {
   const savedMs = parseInstant(snapshot.createdAt);
+  const todayMs = useToday();
+  // The low-carbon share is worked out from the mix, so they have one time.
+  const share = valueIn(FEEDS.generation, snapshot);
   const stacked = useTextScale() > STACKING_SCALE;
   return (
     <>
@@ -30,7 +36,10 @@ function Contents({ snapshot }) {
           </TableRow>
         ))}
       </Panel>
-      <Panel title="Generation mix">
+      <Panel title="Generation mix" testID="saved-mix">
+        {share && (
+          <Qualifiers headline={{ ...share, note: formatAsOf(FEEDS.generation, share.timeMs, todayMs) }} />
+        )}
         {snapshot.mix ? <MixTable mix={snapshot.mix} /> : <Text tone="muted">{NO_VALUE}</Text>}
       </Panel>
     </>

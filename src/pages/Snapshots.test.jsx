@@ -136,3 +136,13 @@ test('typing at the start of a full label loses nothing, and an invisible label 
   await press('Save');
   expect(textOf(row())).toBe('14 Oct 2026, 18:00');
 });
+
+test('a snapshot’s mix has its time, and says that it is estimated and was stale', async () => {
+  const app = await openApp();
+  await app.setConnected(false);
+  await app.restart({ afterMs: 50 * MINUTE_MS });
+  await press('Save snapshot');
+  await tap('tab-snapshots');
+  await tap('snapshot-row');
+  expect(textOf('saved-mix')).toMatch(/^Generation mix as of 18:00 estimated Stale Wind 10,000 MW/);
+});

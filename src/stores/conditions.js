@@ -1,4 +1,5 @@
-import { isoInstant } from '../utils/isoTime';
+import { isStale } from '../utils/freshness';
+import { isoInstant, parseInstant } from '../utils/isoTime';
 import { bySource } from '../utils/mix';
 import { FEED_IDS, FEEDS } from './feeds';
 
@@ -31,12 +32,15 @@ export function toConditions(rowOf) {
   return conditions;
 }
 
-/** Null where the conditions have no value, or predate the metric. */
-export function valueIn({ metric: { field, per } }, conditions) {
-  if (!Number.isFinite(conditions[field])) return null;
+/** With whether it was already `stale` when saved. Null where the snapshot has no value, or predates the metric. */
+export function valueIn(feed, snapshot) {
+  const { field, per } = feed.metric;
+  if (!Number.isFinite(snapshot[field])) return null;
+  const timeMs = parseInstant(snapshot.asOf[field]);
   return {
-    stored: conditions[field] * per,
-    timeMs: Date.parse(conditions.asOf[field]),
-    estimated: conditions.estimated.includes(field),
+    stored: snapshot[field] * per,
+    timeMs,
+    estimated: snapshot.estimated.includes(field),
+    stale: isStale(feed, timeMs, parseInstant(snapshot.createdAt)),
   };
 }

@@ -6,8 +6,6 @@ import { valueIn } from '../../stores/conditions';
 import { FEEDS } from '../../stores/feeds';
 import { useSettings, useToday } from '../../stores/hooks';
 import { NO_VALUE } from '../../utils/formatNumber';
-import { isStale } from '../../utils/freshness';
-import { parseInstant } from '../../utils/isoTime';
 import { formatAsOf, present } from '../../utils/metricWords';
 
 /** A value (stores/conditions.js) with its own time, or a dash with the `reason` for having none. */
@@ -33,8 +31,7 @@ export function MetricValue({ feedId, value, stale = false, reason }) {
 /** A snapshot's value, marked if it was already stale when saved. */
 export function SavedValue({ feedId, snapshot, reason }) {
   const value = valueIn(FEEDS[feedId], snapshot);
-  const stale = value !== null && isStale(FEEDS[feedId], value.timeMs, parseInstant(snapshot.createdAt));
-  return <MetricValue feedId={feedId} value={value} stale={stale} reason={reason} />;
+  return <MetricValue feedId={feedId} value={value} stale={value?.stale} reason={reason} />;
 }
 
 const styles = StyleSheet.create({ value: { flex: 1 } });

@@ -8,15 +8,12 @@ import { FEED_IDS, FEEDS } from '../../stores/feeds';
 import { useServices } from '../../stores/hooks';
 import { MAX_SNAPSHOTS } from '../../stores/snapshots';
 import { storageFailure } from '../../stores/toast';
-import { isStale } from '../../utils/freshness';
-import { parseInstant } from '../../utils/isoTime';
 
 function describeSaved(snapshot) {
-  const values = FEED_IDS.map(id => [FEEDS[id], valueIn(FEEDS[id], snapshot)]);
-  const savedMs = parseInstant(snapshot.createdAt);
+  const values = FEED_IDS.map(id => valueIn(FEEDS[id], snapshot));
   const flaws = Object.entries({
-    missing: values.filter(([, value]) => !value).length,
-    stale: values.filter(([feed, value]) => value && isStale(feed, value.timeMs, savedMs)).length,
+    missing: values.filter(value => !value).length,
+    stale: values.filter(value => value?.stale).length,
   })
     .filter(([, count]) => count > 0)
     .map(([flaw, count]) => `${count} ${count === 1 ? 'value' : 'values'} ${flaw}`);
