@@ -26,11 +26,22 @@ export function Button({ label, icon, primary = false, busy = false, style, ...p
 }
 
 /** A `captioned` one shows its label under the icon. */
-export function IconButton({ label, icon, captioned = false, ...props }) {
+export function IconButton({ label, icon, captioned = false, busy = false, ...props }) {
   const styles = useStyles();
+  const { pen } = useColors();
+  const size = captioned ? 22 : 24;
   return (
-    <Touchable aria-label={label} style={[styles.icon, captioned && styles.captioned]} {...props}>
-      <Icon name={icon} size={captioned ? 22 : 24} tone="pen" />
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      style={[styles.icon, captioned && styles.captioned]}
+      {...props}
+    >
+      {busy ? (
+        <ActivityIndicator color={pen} style={{ height: size }} />
+      ) : (
+        <Icon name={icon} size={size} tone="pen" />
+      )}
       {captioned && (
         <Text variant="tab" tone="pen">
           {label}

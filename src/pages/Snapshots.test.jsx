@@ -146,3 +146,22 @@ test('a snapshot’s mix has its time, and says that it is estimated and was sta
   await tap('snapshot-row');
   expect(textOf('saved-mix')).toMatch(/^Generation mix as of 18:00 estimated Stale Wind 10,000 MW/);
 });
+
+test('a save says so for as long as it waits, and waits through the background for the refresh to be made again', async () => {
+  const app = await openApp();
+  app.grid.demandMW = () => 31000;
+  app.feed.setFault({ delayMs: 12_000 });
+  await app.restart({ afterMs: 24 * 60 * MINUTE_MS });
+  await press('Save snapshot');
+  await wait(8000);
+  expect(screen.getByLabelText('Save snapshot')).toBeBusy();
+  await app.setAppState('background');
+  await wait(MINUTE_MS);
+  await app.setAppState('active');
+  expect([textOf('toasts'), app.storage.values.has('snapshots')]).toEqual([
+    'Saving when the refresh ends…',
+    false,
+  ]);
+  await wait(12_000);
+  expect(JSON.parse(app.storage.values.get('snapshots')).items).toMatchObject([{ demandGW: 31 }]);
+});

@@ -44,6 +44,8 @@ export function createSnapshots({ storage, cache, clock, refresh, newId }) {
   const store = createStore(() => ({
     items: [],
     problem: null,
+    /** True while a save waits for a refresh. */
+    waiting: false,
     /** What Undo would restore, oldest deletion first: `{snapshot, olderIds}`. */
     deleted: [],
   }));
@@ -58,7 +60,11 @@ export function createSnapshots({ storage, cache, clock, refresh, newId }) {
   let lastSave = null;
 
   async function saveCurrent() {
-    await waitUntil(() => !refresh.isLoading(), [refresh.store]);
+    // A refresh that the background cuts off is made again on return, so the wait goes on.
+    const isSettled = () => !refresh.isLoading() && clock.store.getState().foreground;
+    store.setState({ waiting: !isSettled() });
+    await waitUntil(isSettled, [refresh.store, clock.store]);
+    store.setState({ waiting: false });
     const conditions = toConditions(feedId => cache.statusOf(feedId).latest);
     if (FIELDS.every(field => conditions[field] === null)) return { refused: 'empty' };
     const snapshot = { id: newId(), label: null, createdAt: isoInstant(now()), ...conditions };

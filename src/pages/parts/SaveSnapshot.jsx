@@ -5,7 +5,7 @@ import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
 import { valueIn } from '../../stores/conditions';
 import { FEED_IDS, FEEDS } from '../../stores/feeds';
-import { useServices } from '../../stores/hooks';
+import { useServices, useSnapshots } from '../../stores/hooks';
 import { MAX_SNAPSHOTS } from '../../stores/snapshots';
 import { storageFailure } from '../../stores/toast';
 
@@ -22,12 +22,12 @@ function describeSaved(snapshot) {
 
 export function SaveSnapshot() {
   const navigation = useNavigation();
-  const { refresh, snapshots, toast } = useServices();
+  const { snapshots, toast } = useServices();
+  const waiting = useSnapshots(state => state.waiting);
   const [full, setFull] = useState(false);
 
   async function save() {
     try {
-      if (refresh.isLoading()) toast.show('Saving when the refresh ends…');
       const { snapshot, refused } = await snapshots.save();
       if (refused === 'full') setFull(true);
       else toast.show(refused ? 'There are no readings to save yet.' : describeSaved(snapshot));
@@ -43,7 +43,13 @@ export function SaveSnapshot() {
 
   return (
     <>
-      <IconButton captioned label="Save snapshot" icon="bookmark-plus-outline" onPress={save} />
+      <IconButton
+        captioned
+        busy={waiting}
+        label="Save snapshot"
+        icon="bookmark-plus-outline"
+        onPress={save}
+      />
       {full && (
         <Dialog
           title="Snapshots are full"

@@ -37,12 +37,14 @@ function UndoOffer({ deleted }) {
 /** Undo has a place of its own, so that no other message takes it away. */
 export function Toasts({ bottomPx }) {
   const message = useToast(state => state.message);
+  const waiting = useSnapshots(state => state.waiting);
   const deleted = useSnapshots(state => state.deleted);
   const { bottom, left, right } = useSafeAreaInsets();
   const clearance = { bottom: bottomPx + bottom + SPACE.s, left: left + SPACE.m, right: right + SPACE.m };
   return (
     <View testID="toasts" style={[styles.toasts, clearance]}>
       {message && <Toast message={message} />}
+      {waiting && <Toast message="Saving when the refresh ends…" />}
       {deleted.length > 0 && <UndoOffer deleted={deleted} />}
     </View>
   );
