@@ -134,6 +134,6 @@ export async function openApp({
 
 /** Ends a swipe on a row. The gesture itself needs a real touch, which e2e/ makes. */
 export async function swipeAway(row) {
-  await fireEvent(row, 'swipeableOpen');
+  await fireEvent(row, 'swipeableWillOpen');
   await wait(0);
 }

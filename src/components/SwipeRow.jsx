@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { SPACE, themedStyles } from './theme';
 
-/** Swiping left calls `onDelete`, which resolves to false if the row is to stay. */
+/** Swiping left calls `onDelete` as the finger lifts, so that an Undo cannot get in first. It resolves to false if the row is to stay. */
 export function SwipeRow({ testID, onDelete, children }) {
   const styles = useStyles();
   const row = useRef(null);
@@ -14,7 +14,7 @@ export function SwipeRow({ testID, onDelete, children }) {
       ref={row}
       testID={testID}
       rightThreshold={80}
-      onSwipeableOpen={async () => (await onDelete()) || row.current?.close()}
+      onSwipeableWillOpen={async () => (await onDelete()) || row.current?.close()}
       renderRightActions={() => (
         <View style={styles.behind} aria-hidden>
           <Icon name="delete-outline" tone="panel" />

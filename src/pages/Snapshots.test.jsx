@@ -165,3 +165,15 @@ test('a save says so for as long as it waits, and waits through the background f
   await wait(12_000);
   expect(JSON.parse(app.storage.values.get('snapshots')).items).toMatchObject([{ demandGW: 31 }]);
 });
+
+test('an Undo that fails stays on offer for another 10 s', async () => {
+  const app = await withOneSnapshot();
+  await swipeAway(row());
+  await wait(8000);
+  app.storage.failWrites = true;
+  await press('Undo');
+  await wait(8000);
+  expect(textOf('toasts')).toBe('Snapshot deleted Undo');
+  await wait(2000);
+  expect(textOf('toasts')).toBe('');
+});

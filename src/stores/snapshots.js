@@ -3,6 +3,7 @@ import { isoInstant, parseInstant } from '../utils/isoTime';
 import { isRecord } from '../utils/json';
 import { cleanLabel, isBlank } from '../utils/label';
 import { SOURCES, totalMW } from '../utils/mix';
+import { createSerialQueue } from '../utils/serialQueue';
 import { isWithin, SECOND_MS } from '../utils/time';
 import { waitUntil } from '../utils/waitUntil';
 import { toConditions } from './conditions';
@@ -57,6 +58,8 @@ export function createSnapshots({ storage, cache, clock, refresh, newId }) {
     newId,
     onChange: ({ items }, problem) => store.setState({ items, problem }),
   });
+  /** So that an Undo sees a deletion that is still being written. */
+  const inTurn = createSerialQueue();
   let lastSave = null;
 
   async function saveCurrent() {
@@ -78,6 +81,26 @@ export function createSnapshots({ storage, cache, clock, refresh, newId }) {
     if (items.length >= MAX_SNAPSHOTS || items.includes(snapshot)) return items;
     const index = items.filter(item => !olderIds.has(item.id)).length;
     return [...items.slice(0, index), snapshot, ...items.slice(index)];
+  }
+
+  async function remove(id) {
+    let deletion = null;
+    await saved.update(value => {
+      const index = value.items.findIndex(item => item.id === id);
+      if (index < 0) return value;
+      const olderIds = new Set(value.items.slice(index + 1).map(item => item.id));
+      deletion = { snapshot: value.items[index], olderIds };
+      return { items: value.items.filter(item => item.id !== id) };
+    });
+    if (deletion) store.setState(({ deleted }) => ({ deleted: [...deleted, deletion] }));
+  }
+
+  /** Puts each deleted snapshot back in its place. Any that the limit keeps out stays in `deleted`. */
+  async function undo() {
+    await saved.update(({ items }) => ({ items: store.getState().deleted.reduceRight(withRestored, items) }));
+    store.setState(({ items, deleted }) => ({
+      deleted: deleted.filter(({ snapshot }) => !items.includes(snapshot)),
+    }));
   }
 
   return {
@@ -105,28 +128,8 @@ export function createSnapshots({ storage, cache, clock, refresh, newId }) {
         items: items.map(item => (item.id === id ? { ...item, label: cleanLabel(typed) } : item)),
       })),
 
-    async remove(id) {
-      let deletion = null;
-      await saved.update(value => {
-        const index = value.items.findIndex(item => item.id === id);
-        if (index < 0) return value;
-        const olderIds = new Set(value.items.slice(index + 1).map(item => item.id));
-        deletion = { snapshot: value.items[index], olderIds };
-        return { items: value.items.filter(item => item.id !== id) };
-      });
-      if (deletion) store.setState(({ deleted }) => ({ deleted: [...deleted, deletion] }));
-    },
-
-    /** Puts each deleted snapshot back in its place. Any that the limit keeps out stays in `deleted`. */
-    async undo() {
-      await saved.update(({ items }) => ({
-        items: store.getState().deleted.reduceRight(withRestored, items),
-      }));
-      store.setState(({ items, deleted }) => ({
-        deleted: deleted.filter(({ snapshot }) => !items.includes(snapshot)),
-      }));
-    },
-
+    remove: id => inTurn(() => remove(id)),
+    undo: () => inTurn(undo),
     forgetDeleted: () => store.setState({ deleted: [] }),
   };
 }

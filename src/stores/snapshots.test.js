@@ -51,3 +51,12 @@ test('a snapshot keeps which values were estimates', async () => {
   const { snapshot } = await (await openStores()).snapshots.save();
   expect(snapshot.estimated).toEqual(['carbonG', 'lowCarbonPct']);
 });
+
+test('an undo made while a deletion is being written restores it too', async () => {
+  const app = await openStores();
+  await saveMany(app, 3);
+  const before = idsOf(app);
+  await app.snapshots.remove(before[0]);
+  await Promise.all([app.snapshots.remove(before[1]), app.snapshots.undo()]);
+  expect([idsOf(app), app.snapshots.store.getState().deleted]).toEqual([before, []]);
+});
