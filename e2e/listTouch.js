@@ -64,3 +64,26 @@ scenario(
     );
   },
 );
+
+async function saveSnapshots({ page, byText, byId, moveOn }, count) {
+  for (let saved = 0; saved < count; saved++) {
+    await moveOn(2000);
+    // With no place on the screen, a press raises no shield against the next.
+    await byText('Save snapshot').dispatchEvent('click');
+    await page.waitForTimeout(100);
+  }
+  await byId('tab-snapshots').tap();
+}
+
+scenario('the last snapshot can be scrolled clear of the Undo bar', { height: 480 }, async (phone, page) => {
+  await saveSnapshots(phone, 8);
+  const swiping = await touch(phone, page.getByTestId('snapshot-row').first(), 0.9);
+  await swiping.move(-240, 0);
+  await swiping.lift();
+  await phone.byText('Undo').waitFor();
+  await page.mouse.move(100, 200);
+  await page.mouse.wheel(0, 2000);
+  await page.waitForTimeout(500);
+  const { y, height } = await phone.byId('snapshot-row').boundingBox();
+  assert.ok(y + height <= (await phone.byId('toasts').boundingBox()).y);
+});

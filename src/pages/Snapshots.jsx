@@ -6,11 +6,15 @@ import { Frame, useScreenStyles } from '../components/Screen';
 import { SnapshotRow } from '../components/SnapshotRow';
 import { SwipeRow } from '../components/SwipeRow';
 import { Text } from '../components/Text';
+import { useTextScale } from '../components/theme';
 import { useServices, useSnapshots } from '../stores/hooks';
 import { storageFailure } from '../stores/toast';
 import { SavedProblem } from './parts/SavedProblem';
 
 export const NO_SNAPSHOTS = 'Save a snapshot from the dashboard to compare later';
+
+/** Room to scroll the last row clear of the Undo bar. */
+const UNDO_BAR_PX = 64;
 
 const ACTIONS = [
   { name: 'rename', label: 'Rename' },
@@ -56,6 +60,7 @@ export function Snapshots({ navigation }) {
   const { snapshots } = useServices();
   const items = useSnapshots(state => state.items);
   const problem = useSnapshots(state => state.problem);
+  const paddingBottom = UNDO_BAR_PX * useTextScale();
   const [renaming, setRenaming] = useState(null);
   const onOpen = useCallback(({ id }) => navigation.navigate('snapshot', { id }), [navigation]);
   const onDelete = useDelete();
@@ -76,7 +81,7 @@ export function Snapshots({ navigation }) {
         windowSize={5}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
         renderItem={({ item }) => (
           <ListItem snapshot={item} onOpen={onOpen} onRename={setRenaming} onDelete={onDelete} />
         )}
