@@ -33,7 +33,7 @@ test('a snapshot shows a dash for nothing, and marks what was already stale', as
 test('a screen reader can rename and delete, and a label stops at 40 characters', async () => {
   await withOneSnapshot();
   await actOn(row(), 'rename');
-  await fireEvent.changeText(screen.getByLabelText('Label'), ` ${'🌬️'.repeat(45)}`);
+  await fireEvent.changeText(screen.getByLabelText('Label'), '🌬️'.repeat(45));
   expect(textOf()).toContain('40 of 40 characters');
   await press('Save');
   expect(screen.getByText('🌬️'.repeat(40))).toBeOnTheScreen();
@@ -176,4 +176,15 @@ test('an Undo that fails stays on offer for another 10 s', async () => {
   expect(textOf('toasts')).toBe('Snapshot deleted Undo');
   await wait(2000);
   expect(textOf('toasts')).toBe('');
+});
+
+test('a label is trimmed when it is saved, and not while it is typed', async () => {
+  await withOneSnapshot();
+  await actOn(row(), 'rename');
+  for (const typed of ['Windy night', ' night', 'Calm night', ' Calm night ']) {
+    await fireEvent.changeText(screen.getByLabelText('Label'), typed);
+    expect(screen.getByLabelText('Label').props.value).toBe(typed);
+  }
+  await press('Save');
+  expect(screen.getByText('Calm night', { normalizer: text => text })).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ export const labelLength = text => charactersOf(text).length;
 /** The text after an edit. At the limit it is the new characters that give way, wherever they were typed. */
 export function limitEdit(before, typed) {
   const old = charactersOf(before);
-  const next = charactersOf(typed.trimStart());
+  const next = charactersOf(typed);
   const excess = next.length - MAX_LABEL_CHARACTERS;
   if (excess > 0) {
     const sameAtStart = next.findIndex((character, i) => character !== old[i]);
@@ -28,6 +28,6 @@ export function limitEdit(before, typed) {
 }
 
 export function cleanLabel(typed) {
-  const label = limitEdit('', typed).trim();
+  const label = limitEdit('', typed.trim()).trim();
   return isBlank(label) ? null : label;
 }
