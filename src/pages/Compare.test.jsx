@@ -3,6 +3,7 @@ import { createFakeProviders } from '../../test/fakeProviders';
 import { actOn, openApp, press, pressOn, setAutoRefresh, tap, textOf, wait } from '../../test/openApp';
 import { TEATIME_MS, withFakeClock } from '../../test/openStores';
 import { fixedGrid } from '../api/standIn/fixedGrid';
+import { FEED_IDS } from '../stores/feeds';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time';
 
 withFakeClock();
@@ -168,4 +169,10 @@ test.each([
   await openApp({ grid: { flowsMW: timeMs => ({ ...idle, INTFR: daysBack(timeMs) ? thenMW : nowMW }) } });
   await tap('tab-compare');
   expect(textOf('delta-interconnectors')).toBe(change);
+});
+
+test('a moment that was never loaded is not called one with no reading, for any feed', async () => {
+  await openApp({ connected: false });
+  await tap('tab-compare');
+  expect(FEED_IDS.filter(id => !textOf(`compare-${id}`).includes('Not loaded: you are offline'))).toEqual([]);
 });

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 import { floorTo, HALF_HOUR_MS } from '../utils/time';
 import { rowsIn } from './cache/chunks';
+import { unansweredSpans } from './cache/needs';
 import { FEEDS } from './feeds';
 import { useNewestMs } from './hooks';
-import { useChunks, useFixedLoad, useRangeEnd, useUnloaded } from './rangeHooks';
+import { useChunks, useFixedLoad, useRangeEnd } from './rangeHooks';
 
 /** The slots that may speak for a moment. */
 export function rangeAround({ nearMs, stepMs }, timeMs) {
@@ -28,6 +29,7 @@ export function useEarlierRow(feedId, agoMs, focused) {
   const timeMs = (useNewestMs(feedId) ?? nowMs) - agoMs;
   const range = useMemo(() => rangeAround(feed, timeMs), [feed, timeMs]);
   const load = useFixedLoad(feedId, rangeToLoad(range), focused);
-  const row = nearestRow(feed, useChunks(feedId, range), timeMs);
-  return { row, load, isLoaded: useUnloaded(feedId, range).length === 0 };
+  const chunks = useChunks(feedId, range);
+  const isLoaded = unansweredSpans(feed, chunks, range, nowMs).length === 0;
+  return { row: nearestRow(feed, chunks, timeMs), load, isLoaded };
 }

@@ -29,16 +29,12 @@ export function spansNeeded(feed, chunks, range, nowMs, options = {}) {
   return subtractSpans(mergeSpans([...notFinal(feed, chunks, range, nowMs), redone]), mergeSpans(asks));
 }
 
-/**
- * The spans of a range that are empty because they have not been loaded, as against gaps at the source.
- * The time since the last refresh counts only once it would make a value stale.
- */
-export function unloadedSpans(feed, chunks, range, nowMs) {
-  const unloaded = subtractSpans(
-    emptySpans(feed, chunks, range),
-    mergeSpans(noted(feed, chunks, range, 'fetched')),
-  );
-  return clipSpans(unloaded, dueSpan(feed, range, nowMs)).filter(
-    ([startMs]) => nowMs - startMs > feed.freshMs,
-  );
+/** The spans of a range that are empty because the source has never answered for them, as against its gaps. */
+export function unansweredSpans(feed, chunks, range, nowMs) {
+  const answered = mergeSpans(noted(feed, chunks, range, 'fetched'));
+  return clipSpans(subtractSpans(emptySpans(feed, chunks, range), answered), dueSpan(feed, range, nowMs));
 }
+
+/** The same for a range that rolls, where the time since the last refresh counts only once it would make a value stale. */
+export const unloadedSpans = (feed, chunks, range, nowMs) =>
+  unansweredSpans(feed, chunks, range, nowMs).filter(([startMs]) => nowMs - startMs > feed.freshMs);
