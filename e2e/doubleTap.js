@@ -1,20 +1,6 @@
 import assert from 'node:assert/strict';
 import { scenario } from './scenario';
-import { touch } from './touch';
-
-const BETWEEN_TAPS_MS = 150;
-/** Longer than the shield stays up. */
-const AFTERWARDS_MS = 700;
-
-/** Taps the middle of an element twice. */
-async function doubleTap({ page }, locator) {
-  await locator.tap({ trial: true });
-  const { x, y, width, height } = await locator.boundingBox();
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
-  await page.waitForTimeout(BETWEEN_TAPS_MS);
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
-  await page.waitForTimeout(AFTERWARDS_MS);
-}
+import { doubleTap, touch } from './touch';
 
 const backButton = ({ page }) => page.getByRole('button', { name: 'Back' });
 const position = async phone => Number(/(\d+) of \d+ in/.exec(await phone.byId('close-up').innerText())[1]);

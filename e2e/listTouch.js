@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { scenario } from './scenario';
-import { touch } from './touch';
+import { doubleTap, touch } from './touch';
 
 const testIDs = locator => locator.evaluateAll(nodes => nodes.map(node => node.dataset.testid));
 
@@ -87,3 +87,27 @@ scenario('the last snapshot can be scrolled clear of the Undo bar', { height: 48
   const { y, height } = await phone.byId('snapshot-row').boundingBox();
   assert.ok(y + height <= (await phone.byId('toasts').boundingBox()).y);
 });
+
+scenario(
+  'the picker opens at the current choice, and a double tap on a row only picks it',
+  { height: 480 },
+  async (phone, page) => {
+    await saveSnapshots(phone, 14);
+    await phone.byId('tab-compare').tap();
+    await phone.byText('Snapshot').tap();
+    await phone.byId('pick-snapshot').tap();
+    const rows = page.getByRole('radio', { name: /2026/ });
+    await rows.nth(11).tap();
+    await phone.byId('pick-snapshot').tap();
+    await page.waitForTimeout(700);
+    const { y, height } = await rows
+      .nth(11)
+      .and(page.getByRole('radio', { checked: true }))
+      .boundingBox();
+    assert.ok(y > 0 && y + height < 480);
+
+    // This row lies over the control that opens the picker.
+    await doubleTap(phone, rows.nth(11));
+    assert.equal(await rows.count(), 0);
+  },
+);

@@ -24,3 +24,17 @@ export async function touch({ page, devtools }, locator, across = 0.5, { thenByY
     },
   };
 }
+
+const BETWEEN_TAPS_MS = 150;
+/** Longer than the shield stays up. */
+const AFTERWARDS_MS = 700;
+
+/** Taps the middle of an element twice. */
+export async function doubleTap({ page }, locator) {
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.waitForTimeout(BETWEEN_TAPS_MS);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.waitForTimeout(AFTERWARDS_MS);
+}
