@@ -119,6 +119,7 @@ test('About says which figures come from whom, and opens their licences', async 
   await openApp();
   await tap('tab-settings');
   expect(textOf()).toMatch(/Solar and small wind estimates Supported by .* Gas storage National Gas/);
+  expect(textOf()).toMatch(/sends your snapshots and settings nowhere\. Your phone’s own backup/);
   for (const link of screen.getAllByRole('link', { name: /licence/ })) await pressOn(link);
   expect(Linking.openURL.mock.calls.map(([url]) => new URL(url).host)).toEqual([
     'www.elexon.co.uk',

@@ -42,8 +42,8 @@ export function Statements() {
         decisions.
       </Text>
       <Text>
-        The app collects no personal data and shares none. It has no account or analytics, and your snapshots
-        and settings stay on this phone.
+        The app collects no personal data and shares none. It has no account or analytics, and it sends your
+        snapshots and settings nowhere. Your phone’s own backup or transfer may copy them.
       </Text>
     </>
   );
