@@ -18,22 +18,16 @@ function foldSlots(values, start, end, slotsPerColumn) {
   const highs = [];
   let i = start;
   for (let edge = floorTo(start, slotsPerColumn) + slotsPerColumn; i < end; edge += slotsPerColumn) {
-    const last = (edge < end ? edge : end) - 1;
-    while (values[i] === null && i < last) i++;
+    const stop = edge < end ? edge : end;
+    while (values[i] === null && i < stop - 1) i++;
     let low = values[i];
     let high = low;
-    // Two slots a turn, because looping is much of an interpreter's work. An odd one out is read twice.
-    i -= (last - i) % 2;
-    while (i < last) {
+    while (++i < stop) {
       // An empty slot compares as zero, and `??` then discards it.
-      let value = values[++i];
-      if (low > value) low = value ?? low;
-      else if (high < value) high = value ?? high;
-      value = values[++i];
+      const value = values[i];
       if (low > value) low = value ?? low;
       else if (high < value) high = value ?? high;
     }
-    i++;
     lows.push(low);
     highs.push(high);
   }
