@@ -1,3 +1,5 @@
+import { multiplesBetween } from './multiples';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HALF_HOUR_MS = 30 * MINUTE_MS;
@@ -16,9 +18,5 @@ export const isWithin = (periodMs, sinceMs, nowMs) =>
 
 export const isInRange = ({ fromMs, toMs }, timeMs) => timeMs >= fromMs && timeMs <= toMs;
 
-/** Every multiple of `stepMs` in the range, both ends included. */
-export function stepsIn({ fromMs, toMs }, stepMs) {
-  const times = [];
-  for (let timeMs = ceilTo(fromMs, stepMs); timeMs <= toMs; timeMs += stepMs) times.push(timeMs);
-  return times;
-}
+/** The start of every slot of `stepMs` in the range. */
+export const stepsIn = ({ fromMs, toMs }, stepMs) => multiplesBetween(fromMs, toMs, stepMs);

@@ -1,6 +1,7 @@
 import { formatNumber } from '../formatNumber';
 import { frequencyStatus, NOMINAL_MILLIHZ, NORMAL_MILLIHZ } from '../frequency';
-import { ceilTo, floorTo, stepsIn } from '../time';
+import { multiplesBetween } from '../multiples';
+import { ceilTo, floorTo } from '../time';
 
 // An axis is `{domain: [low, high], ticks: [{value, label, reference?}]}` in stored numbers.
 
@@ -11,9 +12,10 @@ export function roundAxis(low, high, unit) {
   const step = [1, 2, 5, 10].map(factor => factor * magnitude).find(size => size >= roughStep);
   const bottom = floorTo(low, step);
   const top = Math.max(ceilTo(high, step), bottom + step);
-  const ticks = [];
-  for (let value = bottom; value <= top; value += step)
-    ticks.push({ value, label: formatNumber(value / unit.per) });
+  const ticks = multiplesBetween(bottom, top, step).map(value => ({
+    value,
+    label: formatNumber(value / unit.per),
+  }));
   return { domain: [bottom, top], ticks };
 }
 
@@ -32,9 +34,7 @@ export function frequencyAxis(lowMilliHz, highMilliHz) {
   const [low, high] = frequencyDomain(lowMilliHz, highMilliHz);
   const domain = [floorTo(low, FINE_STEP_MILLIHZ), ceilTo(high, FINE_STEP_MILLIHZ)];
   const outside = step =>
-    stepsIn({ fromMs: domain[0], toMs: domain[1] }, step).filter(
-      value => frequencyStatus(value) !== 'normal',
-    );
+    multiplesBetween(...domain, step).filter(value => frequencyStatus(value) !== 'normal');
   const fine = domain[1] - domain[0] <= 2 * COARSE_STEP_MILLIHZ ? outside(FINE_STEP_MILLIHZ) : [];
   const ticks = [...new Set([...REFERENCES, ...domain, ...outside(COARSE_STEP_MILLIHZ), ...fine])].map(
     value => ({
