@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { version } from '../package.json';
+import { USER_AGENT } from '../src/api/http';
 import { PALETTES } from '../src/components/theme';
 
 // No native build runs here, so the settings that the app depends on are asserted as text.
@@ -48,4 +50,20 @@ test('both launch screens are the paper colour, light and dark', () => {
   expect(read('ios/GridTrace/LaunchScreen.storyboard')).toContain(
     '<color key="backgroundColor" name="Paper"/>',
   );
+});
+
+test('the version and the build number agree everywhere', () => {
+  const found = (path, pattern) => [...read(path).matchAll(pattern)].map(match => match[1]);
+  const [gradle, xcode] = ['android/app/build.gradle', 'ios/GridTrace.xcodeproj/project.pbxproj'];
+  const releases = found('CHANGELOG.md', /^## (\S+)/gm);
+  expect([releases[0], JSON.parse(read('package-lock.json')).version]).toEqual([version, version]);
+  expect([
+    ...found(gradle, /versionName "(.+)"/g),
+    ...found(xcode, /MARKETING_VERSION = (.+);/g),
+    USER_AGENT.split('/')[1],
+  ]).toEqual(new Array(4).fill(version.replace(/\.0$/, '')));
+  expect([
+    ...found(gradle, /versionCode (\d+)/g),
+    ...found(xcode, /CURRENT_PROJECT_VERSION = (\d+);/g),
+  ]).toEqual(new Array(3).fill(String(releases.length)));
 });

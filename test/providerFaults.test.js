@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { FeedError } from '../src/api/FeedError';
+import { USER_AGENT } from '../src/api/http';
 import { createLiveFeed } from '../src/api/liveFeed';
 import { BLANK_STATUS, decodeStatus, encode } from '../src/stores/cache/format';
 import { byFeed, CACHED_IDS, FEED_IDS, FEEDS } from '../src/stores/feeds';
@@ -186,7 +187,7 @@ test('only the four providers are contacted, and no request depends on anything 
   for (const { credentials, headers } of requests)
     expect([credentials, headers['User-Agent'], headers['Cache-Control']]).toEqual([
       'omit',
-      'GridTrace/1.1',
+      USER_AGENT,
       'no-cache',
     ]);
 });

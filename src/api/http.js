@@ -4,7 +4,7 @@ import { createSharing } from '../utils/sharing';
 import { FeedError, httpError, malformedError, networkError, TIMEOUT_MS, timeoutError } from './FeedError';
 import { retryAtMs, sentWithin } from './replyTimes';
 
-export const USER_AGENT = 'GridTrace/1.1';
+export const USER_AGENT = 'GridTrace/1.2';
 const MAX_REPLY_BYTES = 10_000_000;
 
 /** Both platforms keep an HTTP cache, which would otherwise answer a refresh. */
