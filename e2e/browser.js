@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
 import { servePreview } from '../preview/server';
 import { createLifelikeGrid } from '../src/api/standIn/lifelikeGrid';
+import { FEED_IDS } from '../src/stores/feeds';
 import { LEAKED } from '../test/leakedValues';
 import { providerReply } from '../test/providerReplies';
 
@@ -87,7 +88,7 @@ export async function startBrowser(folder) {
         await phone.byText('I understand').tap();
         await page
           .getByText(/^as of/)
-          .nth(6)
+          .nth(FEED_IDS.length - 1)
           .waitFor();
       },
       async close() {

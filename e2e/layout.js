@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { FEED_IDS } from '../src/stores/feeds';
+import { FEED_IDS, FEEDS } from '../src/stores/feeds';
 import { DAY_MS } from '../src/utils/time';
 import { scenario } from './scenario';
 
@@ -8,7 +8,7 @@ const SMALL = { width: 320, height: 568 };
 const tileBoxes = phone => Promise.all(FEED_IDS.map(id => phone.byId(`tile-${id}`).boundingBox()));
 const bottomOf = ({ y, height }) => y + height;
 
-scenario('all seven tiles are on the first screen, and frequency is the largest', {}, async phone => {
+scenario('all the tiles are on the first screen, and frequency is the largest', {}, async phone => {
   const boxes = await tileBoxes(phone);
   assert.ok(bottomOf(boxes.at(-1)) <= (await phone.byId('tab-dashboard').boundingBox()).y);
   const heights = boxes.map(({ height }) => height);
@@ -34,7 +34,11 @@ for (const size of [{ width: 390 }, { width: 360 }, SMALL]) {
       const failing = { status: 500, headers: { 'access-control-allow-origin': '*' } };
       const faults = [
         [route => route.abort(), /^Showing data from/, 1],
-        [route => route.fulfill(failing), /^Unavailable/, 6],
+        [
+          route => route.fulfill(failing),
+          /^Unavailable/,
+          FEED_IDS.filter(id => FEEDS[id].restMs === 0).length,
+        ],
       ];
       for (const [i, [reply, words, count]] of [...faults, ...faults].entries()) {
         if (i === faults.length) await phone.moveOn(DAY_MS);

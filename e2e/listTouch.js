@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { tilesWith } from '../test/feedLists';
 import { scenario } from './scenario';
 import { doubleTap, touch } from './touch';
 
@@ -52,7 +53,7 @@ scenario(
     await finger.move(0, top.y - bottom.y - 10);
     await finger.hold(400);
     await finger.lift();
-    await page.getByLabel('Reorder Gas storage, 1 of 7').waitFor();
+    await page.getByLabel('Reorder Gas storage, 1 of').waitFor();
     await phone.byId('tab-dashboard').tap();
     await phone.byId('tile-gas').waitFor();
 
@@ -60,7 +61,7 @@ scenario(
     await phone.byId('tile-gas').waitFor();
     assert.deepEqual(
       await testIDs(page.getByTestId(/^tile-/)),
-      ['gas', 'demand', 'frequency', 'carbon', 'generation', 'interconnectors'].map(id => `tile-${id}`),
+      tilesWith(['gas'], ['price']).map(id => `tile-${id}`),
     );
   },
 );

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FEED_IDS } from '../src/stores/feeds';
 import { HOUR_MS } from '../src/utils/time';
+import { tilesWith } from './feedLists';
 import { actOn, openApp, openTile, press, swipeAway, tap, textOf } from './openApp';
 import { withFakeClock } from './openStores';
 
@@ -131,9 +132,10 @@ test('11. Tile settings persist: Prices hidden and Gas on top after a restart', 
   const app = await openApp();
   await tap('tab-settings');
   await fireEvent(screen.getByLabelText('Show Wholesale price'), 'valueChange', false);
-  for (let move = 0; move < 6; move++) await actOn(screen.getByTestId('drag-gas'), 'moveUp');
+  for (let move = 0; move < FEED_IDS.indexOf('gas'); move++)
+    await actOn(screen.getByTestId('drag-gas'), 'moveUp');
   await app.restart();
-  expect(tileOrder()).toEqual(['gas', 'demand', 'frequency', 'carbon', 'generation', 'interconnectors']);
+  expect(tileOrder()).toEqual(tilesWith(['gas'], ['price']));
 });
 
 test('12. Single feed failure: only Gas is unavailable, and the others update', async () => {

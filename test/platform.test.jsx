@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { AccessibilityInfo, Dimensions, Platform, StyleSheet, TextInput } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTES } from '../src/components/theme';
+import { FEED_IDS } from '../src/stores/feeds';
 import { actOn, openApp, openTile, press, tap } from './openApp';
 import { withFakeClock } from './openStores';
 
@@ -22,7 +23,7 @@ test('each switch has a name for a screen reader, and sits in the middle of its 
   const switches = screen.getAllByLabelText(/^Show /);
   expect(
     switches.map(each => [/^Show \w/.test(each.props.accessibilityLabel), styleOf(each).alignSelf]),
-  ).toEqual(new Array(7).fill([true, 'center']));
+  ).toEqual(FEED_IDS.map(() => [true, 'center']));
 });
 
 test('a notice, a toast and a banner are announced in turn, none cutting off another', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { FEED_IDS } from '../src/stores/feeds';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../src/utils/time';
 import { createFakeProviders, NEVER } from './fakeProviders';
 import { openApp, openTile, press, setAutoRefresh, tap, textOf, wait } from './openApp';
@@ -308,9 +309,12 @@ test('a wait for NESO’s limit says why, and delays no other feed', async () =>
   await press('Clear cached data');
   await tap('tab-dashboard');
   expect(textOf('tile-generation')).toContain('Waiting for NESO, which allows two requests a minute.');
-  expect(screen.getAllByText(/^as of/)).toHaveLength(6);
+  expect(screen.getAllByText(/^as of/)).toHaveLength(FEED_IDS.length - 1);
   await wait(MINUTE_MS);
-  expect([screen.getAllByText(/^as of/).length, providers.to('embedded').length]).toEqual([7, 3]);
+  expect([screen.getAllByText(/^as of/).length, providers.to('embedded').length]).toEqual([
+    FEED_IDS.length,
+    3,
+  ]);
 
   await tap('refresh');
   await openTile('generation');

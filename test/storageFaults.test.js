@@ -3,6 +3,7 @@ import { valueIn } from '../src/stores/conditions';
 import { FEED_IDS, FEEDS } from '../src/stores/feeds';
 import { findExcursions } from '../src/utils/excursions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/utils/time';
+import { tilesWith } from './feedLists';
 import { createMemoryStorage } from './memoryStorage';
 import { lastMs, openStores, pass, withFakeClock } from './openStores';
 
@@ -134,14 +135,14 @@ test('a tile hidden or moved while the settings could not be read changes the sa
   app.storage.failReads = false;
   await blind.settings.moveTile('frequency', 0);
   for (const each of [blind, await blind.restart()])
-    expect(shownTiles(each)).toEqual(['frequency', 'gas', 'demand', 'generation', 'interconnectors']);
+    expect(shownTiles(each)).toEqual(tilesWith(['frequency', 'gas'], ['carbon', 'price']));
 });
 
 test('an unknown or repeated tile is set aside, and the rest of the layout stays', async () => {
   const tiles = ['gas', 'tides', 'price', 'gas'].map(tileId => ({ tileId, visible: tileId !== 'price' }));
   const text = JSON.stringify({ version: 1, tiles });
   const app = await openStores({ storage: createMemoryStorage({ settings: text }) });
-  expect(shownTiles(app)).toEqual(['gas', ...FEED_IDS.filter(id => !['gas', 'price'].includes(id))]);
+  expect(shownTiles(app)).toEqual(tilesWith(['gas'], ['price']));
   expect(setAside(app)).toEqual([text]);
 });
 

@@ -3,6 +3,7 @@ import { notFinal } from '../src/stores/cache/needs';
 import { FEEDS, withPartner } from '../src/stores/feeds';
 import { HOUR_MS, MINUTE_MS } from '../src/utils/time';
 import { createFakeProviders } from './fakeProviders';
+import { tilesWith } from './feedLists';
 import format1 from './format-1.json';
 import format2 from './format-2.json';
 import format3 from './format-3.json';
@@ -26,14 +27,9 @@ test.each([
     disclaimerAccepted: true,
     problem: null,
   });
-  expect(settings.tiles.filter(tile => tile.visible).map(tile => tile.tileId)).toEqual([
-    'gas',
-    'demand',
-    'frequency',
-    'carbon',
-    'generation',
-    'interconnectors',
-  ]);
+  expect(settings.tiles.filter(tile => tile.visible).map(tile => tile.tileId)).toEqual(
+    tilesWith(['gas'], ['price']),
+  );
 
   expect(app.snapshots.store.getState()).toMatchObject({
     problem: null,

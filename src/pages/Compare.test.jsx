@@ -22,7 +22,7 @@ test('on the day of install, 24 h and 7 d ago are fetched and every metric has a
   await press('7 d ago');
   expect([textOf('delta-demand'), textOf('delta-price')]).toEqual(['+7.0 GW', '+7.00 £/MWh, worse']);
   expect(textOf('compare-gas')).toContain('as of 7 Oct 2026');
-  expect(screen.getAllByTestId(/^delta-/)).toHaveLength(7);
+  expect(screen.getAllByTestId(/^delta-/)).toHaveLength(FEED_IDS.length);
 });
 
 test('with no reading within a minute there is a dash and no delta', async () => {
@@ -59,13 +59,13 @@ test('any snapshot can be picked, and a stale value is not passed off as now', a
   expect(textOf('compare-frequency')).toMatch(/as of 18:00:30 49\.750 Hz as of 19:00:30 Stale$/);
 });
 
-test('opened again 15 minutes later, it still has seven differences', async () => {
+test('opened again 15 minutes later, it still has every difference', async () => {
   await openApp({ providers: createFakeProviders() });
   await tap('tab-compare');
   await tap('tab-dashboard');
   await wait(15 * MINUTE_MS);
   await tap('tab-compare');
-  expect(screen.getAllByTestId(/^delta-/)).toHaveLength(7);
+  expect(screen.getAllByTestId(/^delta-/)).toHaveLength(FEED_IDS.length);
 });
 
 test('before 16:00, gas is compared with the day before its newest', async () => {

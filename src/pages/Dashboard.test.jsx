@@ -20,14 +20,17 @@ test('no request is made before "I understand", which is asked once, and NetInfo
   await press('I understand');
   await app.restart();
   expect(screen.queryByText('I understand')).toBeNull();
-  expect(screen.getAllByText(/^as of/)).toHaveLength(7);
+  expect(screen.getAllByText(/^as of/)).toHaveLength(FEED_IDS.length);
 });
 
 test('one slow feed holds up nothing', async () => {
   const app = await openApp({ accept: false });
   app.feed.setFault({ delayMs: 9000 }, 'getDemand');
   await press('I understand');
-  expect([textOf('tile-demand'), screen.getAllByText(/^as of/).length]).toEqual(['Demand – Loading…', 6]);
+  expect([textOf('tile-demand'), screen.getAllByText(/^as of/).length]).toEqual([
+    'Demand – Loading…',
+    FEED_IDS.length - 1,
+  ]);
   await wait(9000);
   expect(textOf('tile-demand')).toContain('24.0 GW');
 });
@@ -37,7 +40,7 @@ test('on opening, the banner dates the cache and old values are marked, until th
   app.feed.setFault({ delayMs: 3000 });
   await app.restart({ afterMs: 3 * DAY_MS });
   expect(textOf()).toContain('Showing data from 14 Oct, 18:00');
-  expect(screen.getAllByText('Stale')).toHaveLength(7);
+  expect(screen.getAllByText('Stale')).toHaveLength(FEED_IDS.length);
   await wait(3000);
   expect(textOf()).not.toMatch(/Showing data from|Stale/);
 });
@@ -50,7 +53,7 @@ test('start-up reads no history beyond the frequency tile’s hour', async () =>
   const storage = createMemoryStorage(full.storage.contents());
   await openApp({ storage, connected: false });
   expect(storage.reads.filter(key => /\d/.test(key))).toEqual(['cache/frequency/2026-10-14']);
-  expect(screen.getAllByText(/^as of/)).toHaveLength(7);
+  expect(screen.getAllByText(/^as of/)).toHaveLength(FEED_IDS.length);
 });
 
 test('a failed cache write is reported, and the fresh value still shows', async () => {

@@ -33,6 +33,7 @@ test('each feed turns stale one second after its limit', () => {
     price: 2 * HOUR_MS,
     gas: 48 * HOUR_MS,
   };
-  const staleAt = extraMs => FEED_IDS.filter(id => isStale(FEEDS[id], 0, limitsMs[id] + extraMs));
-  expect([staleAt(0), staleAt(SECOND_MS)]).toEqual([[], FEED_IDS]);
+  const ids = Object.keys(limitsMs);
+  const staleAt = extraMs => ids.filter(id => isStale(FEEDS[id], 0, limitsMs[id] + extraMs));
+  expect([staleAt(0), staleAt(SECOND_MS)]).toEqual([[], ids]);
 });

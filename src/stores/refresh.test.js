@@ -1,4 +1,5 @@
 import { createFakeProviders, holdReplies, NEVER } from '../../test/fakeProviders';
+import { REFRESH_ROUTES } from '../../test/feedLists';
 import { lastMs, openStores, pass, withFakeClock } from '../../test/openStores';
 import { isStale } from '../utils/freshness';
 import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
@@ -164,7 +165,7 @@ test('nothing is fetched in the background, and what is due is fetched on return
 test('a manual refresh acts at once, and another within 30 s says so', async () => {
   const app = await openStores();
   const pull = () => app.manual.refresh();
-  expect(await routesDuring(app, 29 * SECOND_MS, pull)).toHaveLength(7);
+  expect(await routesDuring(app, 29 * SECOND_MS, pull)).toHaveLength(REFRESH_ROUTES.length);
   expect(await routesDuring(app, SECOND_MS, pull)).toEqual([]);
   expect(app.toast.store.getState().message).toBe('Just refreshed. Try again in 1 s.');
   expect(await routesDuring(app, 0, pull)).toContain('gas');
@@ -173,7 +174,7 @@ test('a manual refresh acts at once, and another within 30 s says so', async () 
 test('a refresh of one feed leaves the turn for all, which then covers each', async () => {
   const app = await openStores();
   expect(await routesDuring(app, 0, () => app.manual.refresh('demand'))).toEqual(['demand']);
-  expect(await routesDuring(app, 0, () => app.manual.refresh())).toHaveLength(7);
+  expect(await routesDuring(app, 0, () => app.manual.refresh())).toHaveLength(REFRESH_ROUTES.length);
   expect(await routesDuring(app, 0, () => app.manual.refresh('carbon'))).toEqual([]);
 });
 
@@ -217,7 +218,7 @@ describe('offline', () => {
     expect([isOffline(app), failed(app)]).toEqual([false, []]);
   });
 
-  test('HTTP 500 from every provider is seven failures', async () => {
+  test('HTTP 500 from every provider is a failure of every feed', async () => {
     const app = await openStores();
     app.providers.on('*', { status: 500 });
     await app.manual.retry();
@@ -227,7 +228,7 @@ describe('offline', () => {
   test('the device’s word stops requests, and its return resumes them', async () => {
     const app = await openStores();
     expect(await routesDuring(app, HOUR_MS, () => app.setConnected(false))).toEqual([]);
-    expect(await routesDuring(app, 0, () => app.setConnected(true))).toHaveLength(7);
+    expect(await routesDuring(app, 0, () => app.setConnected(true))).toHaveLength(REFRESH_ROUTES.length);
     expect(isOffline(app)).toBe(false);
   });
 
@@ -346,7 +347,7 @@ test('clearing keeps snapshots and settings, and late replies do not refill the 
   held[0].reply.status = 500;
   for (const { release } of held) release();
   await pass(MINUTE_MS);
-  expect(held).toHaveLength(9);
+  expect(held).toHaveLength(REFRESH_ROUTES.length + 2);
   expect(app.storage.contents()).toEqual({ settings, snapshots });
   expect(FEED_IDS.filter(id => app.cache.statusOf(id).latest || app.cache.statusOf(id).lastError)).toEqual(
     [],
