@@ -1,8 +1,7 @@
 // Calls the real providers.
-import { createLiveFeed } from '../src/api/liveFeed';
-import { feedReport } from './feedReport';
+import { feedReport, printReport } from './feedReport';
 
-feedReport(createLiveFeed(), Date.now()).then(({ lines, exitCode }) => {
-  console.log(lines.join('\n'));
-  process.exitCode = exitCode;
+feedReport({ fetch, now: Date.now }).then(report => {
+  console.log(printReport(report));
+  process.exitCode = report.exitCode;
 });

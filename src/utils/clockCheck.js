@@ -1,7 +1,7 @@
 import { isWithin, MINUTE_MS, SECOND_MS } from './time';
 
 /** A smaller difference may be only the time that a reply took to arrive. */
-const IGNORED_MS = 30 * SECOND_MS;
+export const IGNORED_MS = 30 * SECOND_MS;
 /** So that providers which disagree cannot move the clock to and fro. */
 const HOLD_AFTER_FORWARD_MS = 5 * MINUTE_MS;
 /** How long one provider's word waits for another's. */
