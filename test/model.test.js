@@ -189,6 +189,7 @@ async function play(steps) {
   const actions = {
     open: n => open(SCREENS[n % SCREENS.length]),
     wait: n => pass([0, 1, 3, 20, 130, 400][n % 6] * SECOND_MS),
+    watch: hours => pass(hours * HOUR_MS),
     refresh: () => void app.manual.refresh(screen.feedId),
     setInterval: n => app.settings.change({ refreshMinutes: [0, 5, 15, 30][n % 4] }),
     network: n => app.connection.setNetwork([null, 'wifi', 'cellular'][n % 3]),
@@ -242,4 +243,13 @@ const anyStep = fc.tuple(
 test.each(Array.from({ length: RUNS }, (_, seed) => seed))(
   `after ${STEPS} random steps from seed %i, a phone that watched equals a fresh install; until then, it is honest`,
   seed => play(fc.sample(anyStep, { seed, numRuns: STEPS, unbiased: true })),
+);
+
+test.each(['frequency', 'demand', 'carbon', 'generation', 'price'])(
+  'a %s detail left open for six hours, one refresh at a time, equals a fresh install',
+  feedId =>
+    play([
+      ['open', SCREENS.findIndex(screen => screen.feedId === feedId)],
+      ['watch', 6],
+    ]),
 );
