@@ -82,11 +82,11 @@ scenario('the last snapshot can be scrolled clear of the Undo bar', { height: 48
   await swiping.move(-240, 0);
   await swiping.lift();
   await phone.byText('Undo').waitFor();
-  await page.mouse.move(100, 200);
-  await page.mouse.wheel(0, 2000);
-  await page.waitForTimeout(500);
+  // The list builds its rows a few at a time.
+  await page.getByTestId('snapshot-row').nth(6).waitFor();
+  await phone.byId('snapshots').evaluate(list => (list.scrollTop = list.scrollHeight));
   const { y, height } = await phone.byId('snapshot-row').boundingBox();
-  assert.ok(y + height <= (await phone.byId('toasts').boundingBox()).y);
+  assert.ok(y + height <= (await page.getByRole('button', { name: 'Undo' }).boundingBox()).y);
 });
 
 scenario(

@@ -77,6 +77,7 @@ export function Snapshots({ navigation }) {
   return (
     <Frame title="Snapshots">
       <FlatList
+        testID="snapshots"
         data={items}
         windowSize={5}
         initialNumToRender={6}
