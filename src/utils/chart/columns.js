@@ -22,7 +22,7 @@ function foldSlots(values, start, end, slotsPerColumn) {
     while (values[i] === null && i < stop - 1) i++;
     let low = values[i];
     let high = low;
-    while (++i < stop) {
+    while (stop > ++i) {
       // An empty slot compares as zero, and `??` then discards it.
       const value = values[i];
       if (low > value) low = value ?? low;
