@@ -30,8 +30,7 @@ const describeWindow = (picked, width) =>
     ? `for ${width.name} around ${formatDate(picked.timeMs)}, ${formatClock(picked.timeMs, { seconds: true })}`
     : `over the last ${width.name}`;
 
-/** Every reading around the `picked` one or, with none, up to now. */
-export function CloseUp({ navigation, route }) {
+function Contents({ navigation, route }) {
   const { picked } = route.params;
   const todayMs = useToday();
   const [widthMs, setWidthMs] = useState(WIDTHS[0].lengthMs);
@@ -48,27 +47,35 @@ export function CloseUp({ navigation, route }) {
     </Panel>
   );
   return (
-    <Screen testID="close-up" {...useFeedFrame('frequency', picked ? 'Close-up' : 'Close-up of now')}>
+    <LeadAndRest lead={lead}>
+      <Panel>
+        <Choice label="Width" options={WIDTH_OPTIONS} value={widthMs} onChange={setWidthMs} />
+        <Later>
+          <RangeChart
+            {...readings}
+            measure={CLOSE_UP_MEASURE}
+            when={describeWindow(picked, width)}
+            todayMs={todayMs}
+            emptyText={whyEmpty({ ...readings, load })}
+            peaks={closeUp.peaks}
+            highlight={excursion}
+            subjectMs={closeUp.reading?.timeMs}
+          />
+          <Coverage {...readings} load={load} dueMs={closeUp.newestMs} />
+        </Later>
+      </Panel>
+      <Later>{excursion && <ExcursionFigures excursion={excursion} kind={kind} todayMs={todayMs} />}</Later>
+    </LeadAndRest>
+  );
+}
+
+/** Every reading around the `picked` one or, with none, up to now. */
+export function CloseUp(props) {
+  const title = props.route.params.picked ? 'Close-up' : 'Close-up of now';
+  return (
+    <Screen testID="close-up" {...useFeedFrame('frequency', title)}>
       <FeedState feedId="frequency" />
-      <LeadAndRest lead={lead}>
-        <Panel>
-          <Choice label="Width" options={WIDTH_OPTIONS} value={widthMs} onChange={setWidthMs} />
-          <Later>
-            <RangeChart
-              {...readings}
-              measure={CLOSE_UP_MEASURE}
-              when={describeWindow(picked, width)}
-              todayMs={todayMs}
-              emptyText={whyEmpty({ ...readings, load })}
-              peaks={closeUp.peaks}
-              highlight={excursion}
-              subjectMs={closeUp.reading?.timeMs}
-            />
-            <Coverage {...readings} load={load} dueMs={closeUp.newestMs} />
-          </Later>
-        </Panel>
-        <Later>{excursion && <ExcursionFigures excursion={excursion} kind={kind} todayMs={todayMs} />}</Later>
-      </LeadAndRest>
+      <Contents {...props} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { isStale } from '../utils/freshness';
 import { floorTo, HOUR_MS } from '../utils/time';
 import { FEEDS } from './feeds';
@@ -44,15 +43,15 @@ export function useStale(feedId) {
   return useClock(state => newestMs !== null && isStale(FEEDS[feedId], newestMs, state.nowMs));
 }
 
-/** A feed's newest row and how far to trust it. */
+export const useLoading = feedId => useRefresh(({ feeds }) => feeds[feedId].loading);
+
+/** A feed's newest row and how far to trust it. `loading` is only for want of a current row, so a top-up redraws little. */
 export function useFeed(feedId) {
-  const feed = FEEDS[feedId];
   const { latest, lastSuccessMs } = useCache(state => state.status[feedId]);
-  const [loading, waiting] = useRefresh(
-    useShallow(({ feeds }) => [feeds[feedId].loading, feeds[feed.partnerId ?? feedId].waiting]),
-  );
+  const stale = useStale(feedId);
+  const loading = useRefresh(({ feeds }) => (latest === null || stale) && feeds[feedId].loading);
+  const waiting = useRefresh(({ feeds }) => feeds[FEEDS[feedId].partnerId ?? feedId].waiting);
   const offline = useOffline();
   const error = useFeedError(feedId);
-  const stale = useStale(feedId);
   return { latest, lastSuccessMs, error, offline, loading, waiting, stale, muted: stale || error !== null };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useServices } from '../../stores/hooks';
+import { useLoading, useServices } from '../../stores/hooks';
 import { TILES } from '../tiles';
 import { useHeadline } from './useHeadline';
 
@@ -7,7 +7,8 @@ import { useHeadline } from './useHeadline';
 export function useTile(feedId) {
   const navigation = useNavigation();
   const { manual, toast } = useServices();
-  const { headline, sentence, latest, loading, error } = useHeadline(feedId);
+  const { headline, sentence, latest, error } = useHeadline(feedId);
+  const loading = useLoading(feedId);
 
   async function onRetry() {
     const [outcome] = await manual.retry(feedId);
