@@ -18,7 +18,6 @@ export const Choice = memo(function Choice({ label, options, value, compact = fa
             aria-checked={chosen}
             aria-label={option.spoken ?? option.label}
             testID={option.testID}
-            repeatable
             filled={chosen}
             style={[styles.option, chosen && styles.chosen]}
             onPress={() => onChange(option.value)}
