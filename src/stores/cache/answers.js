@@ -11,8 +11,17 @@ import { ASK_AGAIN_MS, dueSpan } from './needs';
 /** A gap shorter than this is final if the source still has it a day later. */
 const LASTING_GAP_MS = HALF_HOUR_MS;
 
-const slotsAt = (timesMs, { stepMs }) =>
-  mergeSpans(timesMs.map(timeMs => [floorTo(timeMs, stepMs), floorTo(timeMs, stepMs) + stepMs]));
+/** The spans of the slots that hold the times, which are in order. */
+function slotsAt(timesMs, { stepMs }) {
+  const spans = [];
+  let last = null;
+  for (const timeMs of timesMs) {
+    const startMs = floorTo(timeMs, stepMs);
+    if (last && startMs <= last[1]) last[1] = startMs + stepMs;
+    else spans.push((last = [startMs, startMs + stepMs]));
+  }
+  return spans;
+}
 
 /** What is final of the `answered` spans, where the source `sent` some as they stood at `knownAtMs`, and `empty` are held. */
 export function finalSpans(feed, { answered, sent, empty, knownAtMs }) {
