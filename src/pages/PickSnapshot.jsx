@@ -1,39 +1,41 @@
-import { useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Frame, useScreenStyles } from '../components/Screen';
-import { SnapshotRow } from '../components/SnapshotRow';
-import { SPACE, TOUCH_PX } from '../components/theme';
+import { SnapshotRow, useFixedRow } from '../components/SnapshotRow';
+import { HEADER_PX, SPACE } from '../components/theme';
 import { useSnapshots } from '../stores/hooks';
 
 export function PickSnapshot({ navigation, route }) {
   const styles = useScreenStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const items = useSnapshots(state => state.items);
+  const { chosenId } = route.params;
+  // Rows of one height, so that the list can open at any of them without building those before.
+  const fixed = useFixedRow();
+  const pitchPx = fixed.heightPx + SPACE.s;
+  const chosenIndex = items.findIndex(({ id }) => id === chosenId);
+  // A list too short to scroll would never build the rows before the one that it opens at.
+  const isInView = (chosenIndex + 1) * pitchPx < useWindowDimensions().height - top - HEADER_PX;
   const pick = snapshotId => navigation.popTo('tabs', { screen: 'compare', params: { snapshotId } });
-  const list = useRef(null);
-  // A little of the row before stays in view, to show that the list goes on.
-  const scrollTo = ({ nativeEvent }) =>
-    list.current.scrollTo({ y: Math.max(0, nativeEvent.layout.y - 2 * TOUCH_PX), animated: false });
   return (
     <Frame title="Pick a snapshot" onBack={() => navigation.goBack()}>
-      {/* Every row is built, since rows differ in height and the chosen one's place is not otherwise known. */}
-      <ScrollView ref={list} contentContainerStyle={[styles.content, { paddingBottom: SPACE.xl + bottom }]}>
-        {items.map(item => {
-          const isChosen = item.id === route.params.chosenId;
-          return (
-            <SnapshotRow
-              key={item.id}
-              snapshot={item}
-              role="radio"
-              aria-checked={isChosen}
-              icon={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
-              onLayout={isChosen ? scrollTo : undefined}
-              onPress={() => pick(item.id)}
-            />
-          );
-        })}
-      </ScrollView>
+      <FlatList
+        data={items}
+        windowSize={5}
+        initialScrollIndex={isInView ? 0 : chosenIndex - 1}
+        getItemLayout={(_, index) => ({ index, length: pitchPx, offset: index * pitchPx })}
+        contentContainerStyle={[styles.content, { gap: 0, paddingBottom: SPACE.xl + bottom }]}
+        renderItem={({ item }) => (
+          <SnapshotRow
+            snapshot={item}
+            fixed={fixed}
+            role="radio"
+            aria-checked={item.id === chosenId}
+            icon={item.id === chosenId ? 'radiobox-marked' : 'radiobox-blank'}
+            onPress={() => pick(item.id)}
+          />
+        )}
+      />
     </Frame>
   );
 }
