@@ -93,7 +93,7 @@ scenario(
   'the picker opens at the current choice, and a double tap on a row only picks it',
   { height: 480 },
   async (phone, page) => {
-    await saveSnapshots(phone, 14);
+    await saveSnapshots(phone, 20);
     await phone.byId('tab-compare').tap();
     await phone.byText('Snapshot').tap();
     await phone.byId('pick-snapshot').tap();
@@ -105,6 +105,7 @@ scenario(
     const { y, height } = await chosen.boundingBox();
     assert.ok(y > 48 && y + height < 480);
 
+    // This row lies over the control that opens the picker.
     await doubleTap(phone, chosen);
     assert.equal(await rows.count(), 0);
   },
