@@ -41,7 +41,7 @@ scenario(
     const [, lowest, time] = /(\d\d\.\d{3}).*(\d\d:\d\d:\d\d)/s.exec(
       await phone.byId('stat-min').innerText(),
     );
-    const lowestReading = new RegExp(`${lowest}.*${time}`, 's');
+    const lowestReading = new RegExp(`^${lowest}.*${time}`, 's');
     const ring = await phone.byId('mark-min').locator('div').first().boundingBox();
     await page.touchscreen.tap(ring.x + ring.width / 2 - 8, ring.y);
     assert.match(await phone.byId('readout').innerText(), lowestReading);
@@ -52,7 +52,10 @@ scenario(
     assert.deepEqual(await phone.byId('readout').boundingBox(), readout);
 
     await phone.byId('readout').tap();
-    assert.match(await phone.byId('close-up-headline').innerText(), lowestReading);
+    assert.match(
+      await phone.byId('close-up-headline').innerText(),
+      new RegExp(`^Lowest reading\\s+${lowest}.*${time}`, 's'),
+    );
     await phone.byId('chart-touch').tap();
     assert.match(await phone.byId('readout').innerText(), lowestReading);
     await phone.back();

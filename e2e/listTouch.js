@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { FEED_IDS } from '../src/stores/feeds';
 import { tilesWith } from '../test/feedLists';
 import { scenario } from './scenario';
 import { doubleTap, touch } from './touch';
@@ -53,7 +54,7 @@ scenario(
     await finger.move(0, top.y - bottom.y - 10);
     await finger.hold(400);
     await finger.lift();
-    await page.getByLabel('Reorder Gas storage, 1 of').waitFor();
+    await page.getByLabel(`Reorder Gas storage, 1 of ${FEED_IDS.length}`).waitFor();
     await phone.byId('tab-dashboard').tap();
     await phone.byId('tile-gas').waitFor();
 

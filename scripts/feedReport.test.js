@@ -1,4 +1,5 @@
 import { fixedGrid } from '../src/api/standIn/fixedGrid';
+import { FEED_IDS } from '../src/stores/feeds';
 import { createFakeProviders } from '../test/fakeProviders';
 import { REFRESH_ROUTES } from '../test/feedLists';
 import { withFakeClock } from '../test/openStores';
@@ -10,7 +11,9 @@ const report = providers => feedReport({ fetch: providers.fetch, now: () => Date
 
 test('prints each feed’s newest value and age, calling each route once', async () => {
   const providers = createFakeProviders({ grid: fixedGrid });
-  expect(await report(providers)).toMatchObject({
+  const printed = await report(providers);
+  expect(printed.feeds.map(line => line.split(/ +/, 2))).toEqual(FEED_IDS.map(id => ['ok', id]));
+  expect(printed).toMatchObject({
     exitCode: 0,
     contradictions: [],
     feeds: expect.arrayContaining([
