@@ -26,9 +26,9 @@ export function Meaning({ headline: { meaning, muted, past } }) {
   );
 }
 
-export function Qualifiers({ headline: { note, estimated, stale }, age, style }) {
+export function Qualifiers({ headline: { note, estimated, stale }, age }) {
   return (
-    <Row style={[styles.qualifiers, style]}>
+    <Row style={styles.qualifiers}>
       <Text variant="note" tone="muted">
         {note}
         {age && <> · {age}</>}

@@ -23,7 +23,6 @@ export function TapShield({ children }) {
       {children}
       {point && (
         <View
-          testID="tap-shield"
           collapsable={false}
           style={{
             position: 'absolute',

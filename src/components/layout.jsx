@@ -32,18 +32,13 @@ export function TableRow({ children, style, ...props }) {
   );
 }
 
-/** A name, over any `detail`, and its value. */
-export function TableLine({ name, detail, children }) {
+/** A name and its value. */
+export function TableLine({ name, children }) {
   const styles = useStyles();
   return (
     <TableRow>
       <View style={styles.shrink}>
         <Text variant="cell">{name}</Text>
-        {detail && (
-          <Text variant="note" tone="muted">
-            {detail}
-          </Text>
-        )}
       </View>
       <Text variant="total" style={styles.toRight}>
         {children}

@@ -31,7 +31,7 @@ export function planRequests(feed, spans, failed, nowMs) {
   const place = ({ span }) => failed.findLastIndex(other => overlap(span, other));
   return [
     ...recent.map(span => ({ kind: 'refresh', span })),
-    ...history.reverse().flatMap(span => toHistory(span, feed.requestMs)),
+    ...history.flatMap(span => toHistory(span, feed.requestMs)),
   ].sort((a, b) => place(a) - place(b) || b.span[0] - a.span[0]);
 }
 
