@@ -7,8 +7,9 @@ import { AxisLabel } from './Plot';
 const RING_PX = 9;
 const SUBJECT_RING_PX = 17;
 
-export const columnX = (plot, columns, index) =>
-  clamp(plot.x.at(columnCentreMs(columns, index)), plot.left, plot.right);
+/** Where the column that holds `timeMs` is drawn. */
+export const columnX = (plot, columns, timeMs) =>
+  clamp(plot.x.at(columnCentreMs(columns, columnIndexAt(columns, timeMs))), plot.left, plot.right);
 
 export function Ring({ xPx, yPx, sizePx = RING_PX, tone = 'ink', ...props }) {
   const place = { left: xPx - sizePx / 2, top: yPx - sizePx / 2, width: sizePx, height: sizePx };
@@ -17,7 +18,7 @@ export function Ring({ xPx, yPx, sizePx = RING_PX, tone = 'ink', ...props }) {
 
 /** Points out the reading that a headline gives. */
 export function SubjectMark({ plot, columns, reading }) {
-  const xPx = columnX(plot, columns, columnIndexAt(columns, reading.timeMs));
+  const xPx = columnX(plot, columns, reading.timeMs);
   return (
     <Ring
       testID="mark-subject"
@@ -35,7 +36,7 @@ export function Extremes({ plot, columns, summary, describe }) {
   return marks.map(which => {
     const extreme = summary[which];
     const label = describe(extreme);
-    const xPx = columnX(plot, columns, columnIndexAt(columns, extreme.timeMs));
+    const xPx = columnX(plot, columns, extreme.timeMs);
     const yPx = plot.y.at(extreme.value);
     const widthPx = label.length * plot.characterPx + 4;
     return (

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { columnIndexAt } from '../../utils/chart/columns';
 import { readColumn, readPeak, snapToPeak } from '../../utils/chart/readout';
 import { clamp } from '../../utils/chart/scale';
 import { readingAt } from '../../utils/statistics';
@@ -32,7 +31,7 @@ export function Scrubber({ plot, chart, peaks = [], onOpen }) {
   function cursor() {
     const peak = picked.snapped && readingAt(series, picked.timeMs);
     const readout = peak ? readPeak(measure, peak, todayMs) : readColumn(chart, picked.timeMs);
-    const xPx = columnX(plot, columns, columnIndexAt(columns, readout.timeMs));
+    const xPx = columnX(plot, columns, readout.timeMs);
     const { readings } = readout;
     return (
       <>
