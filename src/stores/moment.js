@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { nearest } from '../utils/nearest';
 import { floorTo, HALF_HOUR_MS } from '../utils/time';
 import { rowsIn } from './cache/chunks';
 import { unansweredSpans } from './cache/needs';
@@ -17,10 +18,7 @@ export const rangeToLoad = ({ fromMs, toMs }) => ({ fromMs, toMs: toMs + HALF_HO
 
 /** The earlier on a tie, or null with none. */
 export const nearestRow = (feed, chunks, timeMs) =>
-  rowsIn(feed, chunks, rangeAround(feed, timeMs)).reduce(
-    (best, row) => (best && Math.abs(best.timeMs - timeMs) <= Math.abs(row.timeMs - timeMs) ? best : row),
-    null,
-  );
+  nearest(rowsIn(feed, chunks, rangeAround(feed, timeMs)), row => Math.abs(row.timeMs - timeMs));
 
 /** A feed's `row` from `agoMs` before its current one, or before now if it has none, and the `load` that fetches it. */
 export function useEarlierRow(feedId, agoMs, focused) {

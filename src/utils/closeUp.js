@@ -1,5 +1,6 @@
 import { JOIN_MS, sideOf } from './excursions';
 import { frequencyStatus } from './frequency';
+import { nearest } from './nearest';
 import { readingAt } from './statistics';
 import { DAY_MS, HALF_HOUR_MS, HOUR_MS, MINUTE_MS } from './time';
 
@@ -21,9 +22,10 @@ function excursionOf(picked, excursions, series) {
   if (!outside) return null;
   const { timeMs, value } = outside;
   const awayMs = ({ firstMs, lastMs }) => Math.max(firstMs - timeMs, timeMs - lastMs);
-  return excursions
-    .filter(excursion => excursion.side === sideOf(value) && awayMs(excursion) <= JOIN_MS)
-    .reduce((best, excursion) => (best && awayMs(best) <= awayMs(excursion) ? best : excursion), null);
+  const inReach = excursions.filter(
+    excursion => excursion.side === sideOf(value) && awayMs(excursion) <= JOIN_MS,
+  );
+  return nearest(inReach, awayMs);
 }
 
 const latestSince = (fromMs, excursions) =>

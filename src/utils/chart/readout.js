@@ -1,5 +1,6 @@
 import { formatClock, formatMoment } from '../formatTime';
 import { NOMINAL_MILLIHZ } from '../frequency';
+import { nearest } from '../nearest';
 import { spansHold } from '../spans';
 import { summarise } from '../statistics';
 import { MINUTE_MS } from '../time';
@@ -20,9 +21,8 @@ export function snapToPeak(peaks, { x, y }, { xPx, yPx }) {
     const [topPx, bottomPx] = [NOMINAL_MILLIHZ, peak.value].map(y.at).sort((a, b) => a - b);
     return Math.hypot(across(peak), yPx - clamp(yPx, topPx, bottomPx));
   }
-  return peaks
-    .filter(peak => across(peak) <= SNAP_PX)
-    .reduce((best, peak) => (best && away(best) <= away(peak) ? best : peak), null);
+  const inReach = peaks.filter(peak => across(peak) <= SNAP_PX);
+  return nearest(inReach, away);
 }
 
 /** A readout is `{timeMs, readings, figures, time}`: where its cursor goes, what it rings, and its two lines. */
