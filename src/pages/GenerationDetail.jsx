@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Donut } from '../components/charts/Donut';
 import { MixChart } from '../components/charts/MixChart';
 import { Badge } from '../components/Badge';
@@ -6,7 +5,7 @@ import { Panel, Row } from '../components/layout';
 import { MixTable } from '../components/MixTable';
 import { Text } from '../components/Text';
 import { useFeed } from '../stores/hooks';
-import { useRows, useUnloaded } from '../stores/rangeHooks';
+import { useRows, useSteadyRange, useUnloaded } from '../stores/rangeHooks';
 import { describeLead, lowCarbonPct, renewablesBeatGas } from '../utils/mix';
 import { DAY_MS } from '../utils/time';
 import { PERCENT } from '../utils/units';
@@ -35,7 +34,7 @@ export function GenerationDetail() {
   const { latest, muted } = useFeed('generation');
   const mix = latest?.values;
   const { toMs } = view.range;
-  const lastDay = useMemo(() => ({ fromMs: toMs - DAY_MS, toMs }), [toMs]);
+  const lastDay = useSteadyRange({ fromMs: toMs - DAY_MS, toMs });
   const rows = useRows('generation', lastDay);
   const unloaded = useUnloaded('generation', lastDay);
   return (

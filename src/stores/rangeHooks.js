@@ -24,9 +24,12 @@ export function useRangeEnd(feedId) {
     .reduce((last, timeMs) => Math.max(last, timeMs), rolledMs);
 }
 
+/** The same object while its ends stay the same, so that nothing is worked out from it again. */
+export const useSteadyRange = ({ fromMs, toMs }) => useMemo(() => ({ fromMs, toMs }), [fromMs, toMs]);
+
 export function useRollingRange(feedId, lengthMs) {
   const toMs = useRangeEnd(feedId);
-  return useMemo(() => ({ fromMs: toMs - lengthMs, toMs }), [toMs, lengthMs]);
+  return useSteadyRange({ fromMs: toMs - lengthMs, toMs });
 }
 
 /** Only the range's chunks, so that history landing for another screen redraws nothing here. */

@@ -8,7 +8,7 @@ import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { HeroTile } from '../../components/Tile';
 import { useToday } from '../../stores/hooks';
-import { useReadings, useRollingRange, useStoredRange } from '../../stores/rangeHooks';
+import { useReadings, useRollingRange, useSteadyRange, useStoredRange } from '../../stores/rangeHooks';
 import { clamp } from '../../utils/chart/scale';
 import { formatCovered, isSparse } from '../../utils/coverage';
 import { findExcursions, isStartSeen, SIDE_WORDS, sortExcursions, worstStatus } from '../../utils/excursions';
@@ -45,7 +45,7 @@ function nameOfHour({ summary, range, series: { stepMs } }, dueMs) {
 
 /** Since when an ongoing excursion has run, or null. It looks through the days that the hour has brought into memory. */
 function useSince({ fromMs, toMs }, todayMs) {
-  const range = useMemo(() => ({ fromMs: floorTo(fromMs, DAY_MS), toMs }), [fromMs, toMs]);
+  const range = useSteadyRange({ fromMs: floorTo(fromMs, DAY_MS), toMs });
   const readings = useReadings('frequency', 'milliHz', range);
   const { excursions, kindOf } = useExcursions(readings);
   const [last] = sortExcursions(excursions, 'latest');

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useNewestMs } from '../../stores/hooks';
-import { useLoad, useReadings, useRollingRange } from '../../stores/rangeHooks';
+import { useLoad, useReadings, useRollingRange, useSteadyRange } from '../../stores/rangeHooks';
 import { closeUpReach, frameCloseUp, LONGEST_REACH_MS } from '../../utils/closeUp';
 import { formatNumber } from '../../utils/formatNumber';
 import { rangeById } from '../../utils/ranges';
@@ -20,8 +20,6 @@ function placeAmong(inPeriod, { excursion, timeMs }, period) {
     next: inPeriod.find(({ firstMs }) => firstMs > startMs),
   };
 }
-
-const useSteadyRange = ({ fromMs, toMs }) => useMemo(() => ({ fromMs, toMs }), [fromMs, toMs]);
 
 function useCloseUpLoad(pickedMs, { beforeMs, afterMs }) {
   const rangeAt = useCallback(
