@@ -1,7 +1,6 @@
 import { formatNumber } from '../formatNumber';
 import { frequencyStatus, NOMINAL_MILLIHZ, NORMAL_MILLIHZ } from '../frequency';
-import { multiplesBetween } from '../multiples';
-import { ceilTo, floorTo } from '../time';
+import { ceilTo, floorTo, multiplesBetween } from '../time';
 
 // An axis is `{domain: [low, high], ticks: [{value, label, reference?}]}` in stored numbers.
 
