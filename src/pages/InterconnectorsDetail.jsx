@@ -45,6 +45,7 @@ function FlowRow({ name, detail, flowMW, words = describeFlow(flowMW), tone, var
 function Flows({ flows, tone }) {
   const { ink } = useColors();
   const shortfall = describeLinkCount(flows);
+  const netMW = netImportMW(flows);
   return (
     <Panel title="Flow on each link">
       {linksByMagnitude(flows).map(({ key, country, linkName, flowMW }) => (
@@ -61,8 +62,8 @@ function Flows({ flows, tone }) {
         testID="net-flow"
         name="Net total"
         detail={shortfall}
-        flowMW={netImportMW(flows)}
-        words={describeNet(netImportMW(flows))}
+        flowMW={netMW}
+        words={describeNet(netMW)}
         tone={shortfall ? 'muted' : tone}
         variant="total"
         style={[styles.net, { borderTopColor: ink }]}

@@ -18,9 +18,8 @@ const SLAB_COLUMN_MS = 15 * MINUTE_MS;
 /** The `{status, topPx, bottomPx}` of each band that is in view. */
 function bandsInView(plot) {
   const { y, bottom } = plot;
-  const [lowPx, highPx] = STATUTORY_MILLIHZ.map(milliHz =>
-    edgesInView(plot).includes(milliHz) ? y.at(milliHz) : null,
-  );
+  const inView = edgesInView(plot);
+  const [lowPx, highPx] = STATUTORY_MILLIHZ.map(milliHz => (inView.includes(milliHz) ? y.at(milliHz) : null));
   const edges = [0, highPx ?? 0, y.at(NORMAL_MILLIHZ[1]), y.at(NORMAL_MILLIHZ[0]), lowPx ?? bottom, bottom];
   return BANDS_DOWNWARDS.map((status, i) => ({ status, topPx: edges[i], bottomPx: edges[i + 1] })).filter(
     band => band.bottomPx > band.topPx,

@@ -66,15 +66,17 @@ export function withAnswer(feed, chunks, answer) {
   );
   const around = { fromMs: reach.fromMs - LASTING_GAP_MS, toMs: reach.toMs + LASTING_GAP_MS };
   const final = finalSpans(feed, { answered, sent, empty: emptySpans(feed, filled, around), knownAtMs });
+  const due = [dueSpan(feed, range, askedAtMs)];
+  const refused = slotsAt(refusedMs, feed);
 
   function withNotes(chunk) {
     const own = spans => clipSpans(spans, [chunk.startMs, chunk.startMs + feed.chunkMs]);
-    const [asked] = own([dueSpan(feed, range, askedAtMs)]);
+    const [asked] = own(due);
     if (!asked) return chunk;
     return {
       ...chunk,
       fetched: mergeSpans([...chunk.fetched, ...own(answered)]),
-      final: mergeSpans([...subtractSpans(chunk.final, slotsAt(refusedMs, feed)), ...own(final)]),
+      final: mergeSpans([...subtractSpans(chunk.final, refused), ...own(final)]),
       asks: [
         ...chunk.asks.filter(([, , atMs]) => Math.abs(askedAtMs - atMs) < ASK_AGAIN_MS),
         [...asked, askedAtMs],
