@@ -5,7 +5,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { SPACE, themedStyles } from './theme';
 
-/** Swiping left calls `onDelete` as the finger lifts, so that an Undo cannot get in first. It resolves to false if the row is to stay. */
+/**
+ * Swiping left calls `onDelete` as the finger lifts, so that an Undo cannot get in first.
+ * It resolves to false if the row is to stay.
+ */
 export function SwipeRow({ testID, onDelete, children }) {
   const styles = useStyles();
   const row = useRef(null);

@@ -132,7 +132,10 @@ export function RowTile({ testID, headline, sentence, onOpen, children, ...state
   );
 }
 
-/** The large tile, with a `remark` beside its title. `caption` stands over `children`, a picture `pictureHeightPx` tall whose place a failure takes. */
+/**
+ * The large tile, with a `remark` beside its title.
+ * `caption` stands over `children`, a picture `pictureHeightPx` tall whose place a failure takes.
+ */
 export function HeroTile({
   testID,
   headline,

@@ -75,7 +75,7 @@ export const IMPOSSIBLE = {
   noSolarAtMidday: ({ period, solarMW }) => solarMW === 0 && period >= 21 && period <= 28,
 };
 
-// Each function below returns the very items that it believes whole, so that a caller can tell which it did not.
+// Each function below returns an item that it believes in full as the same object, so that a caller can tell the rest.
 
 const without = (items, rules) => items.filter((item, i) => !rules.some(rule => rule(item, i, items)));
 
